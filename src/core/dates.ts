@@ -1,0 +1,14 @@
+import { formatISO } from 'date-fns/formatISO';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60_000;
+
+/** Returns the local calendar date of `date` as `YYYY-MM-DD`. */
+export function toDateKey(date: Date): string {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Returns `date` in ISO 8601 with the local UTC offset, such as `2027-01-09T09:41:00-05:00`. */
+export function toTimestamp(date: Date): string {
+  return formatISO(date);
+}

@@ -1,0 +1,18 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Returns `numerator / denominator`, or 0 when `denominator` is 0. */
+export function getRatio(numerator: number, denominator: number): number {
+  return denominator === 0 ? 0 : numerator / denominator;
+}
+
+export function getDistance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}

@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+
+import { countSchema, createIntegerSchema } from '../fields';
+
+export const CELL_COUNT = 10;
+
+export const CELL_SYMBOLS = { hit: '■', miss: '□', falseTap: '✕' } as const;
+
+export const challengeResultSchema = v.object({
+  seed: countSchema,
+  /** One of CELL_SYMBOLS for each cell. */
+  grid: v.pipe(v.string(), v.regex(/^[■□✕]{10}$/)),
+  hits: createIntegerSchema(0, CELL_COUNT),
+  falseTaps: createIntegerSchema(0, CELL_COUNT),
+});
+
+export const dailyResultSchema = v.object({
+  dateKey: v.pipe(v.string(), v.isoDate()),
+  ...challengeResultSchema.entries,
+});
+
+export type ChallengeResult = v.InferOutput<typeof challengeResultSchema>;
