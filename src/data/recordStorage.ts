@@ -1,0 +1,101 @@
+import * as v from 'valibot';
+
+import type { KeyValueStorage } from '@/services/storage/storage';
+
+import { getCorruptCopyKey } from './storageKeys';
+
+type Schema<Value> = v.GenericSchema<unknown, Value>;
+
+/** Validated JSON values. A corrupt value is copied to another key before it is overwritten. */
+export interface RecordStorage {
+  /** Resolves to null when `key` is absent or corrupt. */
+  readRecord: <Value>(key: string, schema: Schema<Value>) => Promise<Value | null>;
+  /** Resolves to the items of the list at `key` that match `itemSchema`. */
+  readList: <Item>(key: string, itemSchema: Schema<Item>) => Promise<Item[]>;
+  writeValue: (key: string, value: unknown) => Promise<void>;
+  /** Removes `keys` without keeping a copy. */
+  removeKeys: (keys: readonly string[]) => Promise<void>;
+  hasCorruptValues: () => boolean;
+  /** Copies each corrupt value, then leaves only its readable items at its key. */
+  repairCorruptValues: () => Promise<void>;
+}
+
+interface CorruptValue {
+  text: string;
+  readableItems: unknown[];
+}
+
+const jsonSchema = v.pipe(v.string(), v.parseJson());
+
+/** Returns undefined, which matches no record schema, when `text` is not JSON. */
+function parseJson(text: string): unknown {
+  const result = v.safeParse(jsonSchema, text);
+  return result.success ? result.output : undefined;
+}
+
+export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
+  const corruptValues = new Map<string, CorruptValue>();
+
+  async function copyCorruptValue(key: string): Promise<void> {
+    const corruptValue = corruptValues.get(key);
+    if (corruptValue) await storage.setItem(getCorruptCopyKey(key, Date.now()), corruptValue.text);
+  }
+
+  async function writeValue(key: string, value: unknown): Promise<void> {
+    await copyCorruptValue(key);
+    await storage.setItem(key, JSON.stringify(value));
+    corruptValues.delete(key);
+  }
+
+  async function removeKeys(keys: readonly string[]): Promise<void> {
+    await storage.multiRemove(keys);
+    keys.forEach((key) => corruptValues.delete(key));
+  }
+
+  async function readRecord<Value>(key: string, schema: Schema<Value>): Promise<Value | null> {
+    const text = await storage.getItem(key);
+    if (text === null) return null;
+
+    const result = v.safeParse(schema, parseJson(text));
+    if (result.success) return result.output;
+    corruptValues.set(key, { text, readableItems: [] });
+    return null;
+  }
+
+  async function readList<Item>(key: string, itemSchema: Schema<Item>): Promise<Item[]> {
+    const text = await storage.getItem(key);
+    if (text === null) return [];
+
+    const items = parseJson(text);
+    if (!Array.isArray(items)) {
+      corruptValues.set(key, { text, readableItems: [] });
+      return [];
+    }
+    const readableItems = items
+      .map((item) => v.safeParse(itemSchema, item))
+      .filter((result) => result.success)
+      .map((result) => result.output);
+    if (readableItems.length < items.length) corruptValues.set(key, { text, readableItems });
+    return readableItems;
+  }
+
+  async function repairCorruptValues(): Promise<void> {
+    for (const [key, { readableItems }] of corruptValues) {
+      if (readableItems.length > 0) {
+        await writeValue(key, readableItems);
+      } else {
+        await copyCorruptValue(key);
+        await removeKeys([key]);
+      }
+    }
+  }
+
+  return {
+    readRecord,
+    readList,
+    writeValue,
+    removeKeys,
+    hasCorruptValues: () => corruptValues.size > 0,
+    repairCorruptValues,
+  };
+}
