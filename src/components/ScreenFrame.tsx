@@ -1,0 +1,47 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ThemeContext, useTheme } from '@/theme/ThemeContext';
+import { immersiveTheme } from '@/theme/themes';
+import { gradients } from '@/theme/tokens';
+
+export interface ScreenFrameProps {
+  /** Uses the always-dark gradient and the immersive theme. */
+  isImmersive?: boolean;
+  /** In a tab, the tab bar covers the bottom inset. */
+  isTab?: boolean;
+  children: ReactNode;
+}
+
+/** A screen's background, theme, status bar and safe area. Use Screen unless nothing scrolls. */
+export function ScreenFrame({
+  isImmersive = false,
+  isTab = false,
+  children,
+}: ScreenFrameProps): ReactNode {
+  const appearanceTheme = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const theme = isImmersive ? immersiveTheme : appearanceTheme;
+  const insetStyle = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
+
+  return (
+    <ThemeContext value={theme}>
+      <View style={[styles.fill, { backgroundColor: theme.colors.background }]}>
+        {isFocused && <StatusBar style={theme.isDark ? 'light' : 'dark'} />}
+        {isImmersive && (
+          <LinearGradient colors={gradients.immersive} style={StyleSheet.absoluteFill} />
+        )}
+        <View style={[styles.fill, insetStyle]}>{children}</View>
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
