@@ -1,0 +1,1 @@
+export { createFakeAmbiencePlayer as createDevAmbiencePlayer } from '@test/ambiencePlayer.fake';

@@ -1,0 +1,1 @@
+export { createFakeSharing as createDevSharing } from '@test/sharing.fake';

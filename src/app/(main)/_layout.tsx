@@ -1,0 +1,21 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useStackOptions } from '@/components/useStackOptions';
+import { useNotificationNavigation } from '@/hooks/useNotificationNavigation';
+import { useSettingsStore } from '@/state/StoresContext';
+
+// A boundary below the providers keeps the stores, and so a running focus session, after an error.
+export { ErrorBoundary } from '@/components/ErrorBoundary';
+
+/** Puts the tabs under a screen that a link opens, so that closing it leads to Home. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactNode {
+  const onboarded = useSettingsStore((state) => state.settings.onboarded);
+  const stackOptions = useStackOptions();
+  useNotificationNavigation();
+
+  if (!onboarded) return <Redirect href="/onboarding" />;
+  return <Stack screenOptions={stackOptions} />;
+}

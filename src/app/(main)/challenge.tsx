@@ -1,0 +1,1 @@
+export { PracticeChallengeScreen as default } from '@/features/challenge/PracticeChallengeScreen';

@@ -1,0 +1,78 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { toTimestamp } from '@/core/dates';
+import { createRepository } from '@/data/repository';
+import { ServicesContext } from '@/state/ServicesContext';
+
+import { NOW } from './builders';
+import { advanceTime, installFrameClock } from './clock';
+import { seedStorage, type SeedData } from './seedStorage';
+import { createFakeServices, type FakeServices } from './services.fake';
+
+interface LaunchOptions extends SeedData {
+  url?: string;
+  now?: Date;
+  services?: FakeServices;
+  /** Starts with an active subscription, both in the store and in the cache. */
+  isPro?: boolean;
+}
+
+/** Renders the real routes over `services` as they are, and waits for the first screen. */
+export async function renderApp(services: FakeServices, url = '/') {
+  const { getPathname } = renderRouter('./src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  installFrameClock();
+  await advanceTime(0);
+  await advanceTime(0);
+  return { services, getPathname };
+}
+
+/** Stores the given data for an onboarded user, then renders the app under a fake clock. */
+export async function launchApp(options: LaunchOptions = {}) {
+  const { url, now = NOW, services = createFakeServices(), isPro = false, ...seedData } = options;
+  jest.useFakeTimers({ now });
+  if (isPro) {
+    services.billing.activateSubscription();
+    const storeEntitlement = await services.billing.getEntitlement();
+    seedData.entitlement = { ...storeEntitlement, lastCheckedAt: toTimestamp(now) };
+  }
+  await seedStorage(services.storage, seedData);
+  return renderApp(services, url);
+}
+
+/** Ends the app as a killed process ends: none of its timers runs again. */
+export function killApp() {
+  screen.unmount();
+  jest.clearAllTimers();
+}
+
+export async function restartApp(services: FakeServices, url = '/') {
+  killApp();
+  return renderApp(services, url);
+}
+
+/** Reads what the next launch would load. */
+export function readStoredData(services: FakeServices) {
+  return createRepository(services.storage).loadData();
+}
+
+export function readStoredTrials(services: FakeServices, sessionId: string) {
+  return createRepository(services.storage).loadTrials(sessionId);
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function openTab(name: string) {
+  fireEvent.press(screen.getAllByLabelText(name).at(-1), {});
+  await advanceTime(0);
+}

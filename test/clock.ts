@@ -1,0 +1,20 @@
+import { act } from '@testing-library/react-native';
+
+export const FRAME_MS = 16;
+
+/** Advances the fake clock by `durationMs`, running timers, frames and promises on the way. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Moves the wall clock without running timers, as happens while the app is suspended. */
+export function shiftWallClock(durationMs: number) {
+  jest.setSystemTime(Date.now() + durationMs);
+}
+
+/** Makes animation frames last FRAME_MS and stamps them with the clock that touches use. */
+export function installFrameClock() {
+  globalThis.requestAnimationFrame = (callback) =>
+    setTimeout(() => callback(performance.now()), FRAME_MS - (performance.now() % FRAME_MS));
+  globalThis.cancelAnimationFrame = (handle) => clearTimeout(handle);
+}

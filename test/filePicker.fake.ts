@@ -1,0 +1,5 @@
+import type { FilePicker } from '@/services/filePicker/filePicker';
+
+export function createFakeFilePicker(): FilePicker {
+  return { pickFile: async () => null };
+}

@@ -1,0 +1,7 @@
+import type { LiveCountdown } from '@/services/liveCountdown/liveCountdown';
+
+export type FakeLiveCountdown = LiveCountdown;
+
+export function createFakeLiveCountdown(): FakeLiveCountdown {
+  return { cancel: async () => undefined };
+}

@@ -1,0 +1,7 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { installDeviceEvents } from '../device';
+import './consoleGuard';
+import './libraryMocks';
+
+beforeEach(installDeviceEvents);
