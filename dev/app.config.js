@@ -9,5 +9,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: './favicon.png' },
+  web: { favicon: require.resolve('./favicon.png') },
 };
