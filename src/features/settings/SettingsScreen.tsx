@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { TabHeader } from '@/components/TabHeader';
+
+import { SubscriptionCard } from './subscription/SubscriptionCard';
 
 export function SettingsScreen(): ReactNode {
-  return <Screen header={<ScreenHeader action="close" title="SettingsScreen" />}>{null}</Screen>;
+  return (
+    <Screen isTab header={<TabHeader title="Settings" />}>
+      <SubscriptionCard />
+    </Screen>
+  );
 }
