@@ -2,23 +2,37 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { KeyValueStorage } from '@/services/storage/storage';
 import { seedStorage, type SeedData } from '@test/seedStorage';
+import { createFakeStorage } from '@test/storage.fake';
 
-const SCENARIOS: Record<string, (now: Date) => SeedData> = {
-  'fresh-install': () => ({ settings: { onboarded: false } }),
-  'no-results': () => ({}),
+import { createFirstResultHistory, createRetestOpenHistory } from './firstWeeks';
+import { createThreeMonthsHistory } from './threeMonths';
+
+interface Scenario {
+  createSeedData: (now: Date) => SeedData;
+  /** For data beyond the 5 MB that a browser stores. It does not survive a reload. */
+  isInMemory?: boolean;
+}
+
+const SCENARIOS: Record<string, Scenario> = {
+  'fresh-install': { createSeedData: () => ({ settings: { onboarded: false } }) },
+  'no-results': { createSeedData: () => ({}) },
+  'first-result': { createSeedData: createFirstResultHistory },
+  'retest-open': { createSeedData: createRetestOpenHistory },
+  'three-months': { createSeedData: createThreeMonthsHistory },
 };
 
 export const SCENARIO_NAMES = Object.keys(SCENARIOS);
 
 /** Returns a storage that holds only the data of the scenario `name`. */
 export async function loadScenario(name: string): Promise<KeyValueStorage> {
-  const createSeedData = SCENARIOS[name];
-  if (!createSeedData) {
+  const scenario = SCENARIOS[name];
+  if (!scenario) {
     throw new RangeError(
       `scenario must be one of ${SCENARIO_NAMES.join(', ')}, received "${name}"`,
     );
   }
   await AsyncStorage.clear();
-  await seedStorage(AsyncStorage, createSeedData(new Date()));
-  return AsyncStorage;
+  const storage = scenario.isInMemory ? createFakeStorage() : AsyncStorage;
+  await seedStorage(storage, scenario.createSeedData(new Date()));
+  return storage;
 }
