@@ -3,6 +3,11 @@ export interface Point {
   y: number;
 }
 
+export interface Size {
+  width: number;
+  height: number;
+}
+
 export function clamp(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(max, Math.max(min, value));
@@ -15,4 +20,10 @@ export function getRatio(numerator: number, denominator: number): number {
 
 export function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+/** Returns the value that lies `ratio` (0–1) of the way from `from` to `to`. */
+export function interpolateLinear(from: number, to: number, ratio: number): number {
+  'worklet';
+  return from + (to - from) * ratio;
 }

@@ -1,0 +1,69 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { getItemAt } from '@/core/array';
+
+import { findLatestValidAssessment } from '../assessment/comparison';
+import { findLowestCategory } from '../assessment/scoring';
+import { CATEGORIES, type Category } from '../category';
+import type { Session } from '../session';
+import { CATEGORY_DRILLS } from './catalog';
+import type { CircuitLength, DrillId } from './records';
+
+export const CIRCUIT_DRILL_COUNTS: Record<CircuitLength, number> = {
+  quick: 2,
+  standard: 5,
+  extended: 10,
+};
+
+/** Points between the index and the lowest category. */
+const MIN_STANDARD_GAP = 10;
+const MIN_EXTENDED_GAP = 25;
+
+export interface CircuitSuggestion {
+  length: CircuitLength;
+  /** Null without a valid assessment. */
+  targetCategory: Category | null;
+}
+
+function getLengthForGap(gap: number): CircuitLength {
+  if (gap >= MIN_EXTENDED_GAP) return 'extended';
+  return gap >= MIN_STANDARD_GAP ? 'standard' : 'quick';
+}
+
+export function suggestCircuit(sessions: readonly Session[], now: Date): CircuitSuggestion {
+  const result = findLatestValidAssessment(sessions, now)?.result;
+  if (!result) return { length: 'quick', targetCategory: null };
+  const targetCategory = findLowestCategory(result);
+  return { length: getLengthForGap(result.index - result[targetCategory]), targetCategory };
+}
+
+function rotateItems<Item>(items: readonly Item[], stepCount: number): Item[] {
+  const offset = stepCount % items.length;
+  return [...items.slice(offset), ...items.slice(0, offset)];
+}
+
+/**
+ * Returns the drills of `targetCategory`, then one from each other category in turn. The category
+ * order and each category's list rotate by one a day.
+ */
+export function planCircuit(
+  length: CircuitLength,
+  targetCategory: Category | null,
+  dateKey: string,
+): DrillId[] {
+  const dayNumber = Date.parse(dateKey) / millisecondsInDay;
+  const getDrills = (category: Category): DrillId[] =>
+    rotateItems(CATEGORY_DRILLS[category], dayNumber);
+  const otherCategories = rotateItems(CATEGORIES, dayNumber).filter(
+    (category) => category !== targetCategory,
+  );
+
+  const drillCount = CIRCUIT_DRILL_COUNTS[length];
+  const drillIds = targetCategory ? getDrills(targetCategory).slice(0, drillCount) : [];
+  for (let turn = 0; drillIds.length < drillCount; turn += 1) {
+    const category = getItemAt(otherCategories, turn % otherCategories.length);
+    const drillId = getDrills(category).find((id) => !drillIds.includes(id));
+    if (drillId) drillIds.push(drillId);
+  }
+  return drillIds;
+}
