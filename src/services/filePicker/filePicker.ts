@@ -1,5 +1,6 @@
 export interface PickedFile {
   sizeBytes: number;
+  /** Decodes the file as UTF-8. It can be called once. */
   readText: () => Promise<string>;
 }
 
