@@ -13,10 +13,13 @@ import Animated, {
 import { useReduceMotion } from '@/hooks/ReduceMotionProvider';
 import { createTiming } from '@/theme/motion';
 
-import { CompanionArtwork, type CompanionArtworkProps } from './CompanionArtwork';
+import type { CompanionArtworkProps } from './CompanionArtwork';
+import { CrossfadeArtwork } from './CrossfadeArtwork';
 
 const TURN_TIMING = createTiming(60_000, Easing.linear);
 const REACTION_TIMING = createTiming(1600, Easing.inOut(Easing.quad));
+/** Outlasts a screen transition. A screen that is covered sooner keeps its reaction pending. */
+const REACTION_DELAY_MS = 300;
 const PULSES_PER_TURN = 10;
 const PULSE_SCALE = 0.03;
 const REACTION_SCALE = 0.18;
@@ -43,12 +46,16 @@ export function Companion({ reactionCount = 0, ...artworkProps }: CompanionProps
   }, [isFocused, reduceMotion, turns]);
 
   useEffect(() => {
-    if (!isFocused) return;
-    if (reactionCount > shownReactionCount.current) {
+    // Deleting data lowers `reactionCount`.
+    shownReactionCount.current = Math.min(shownReactionCount.current, reactionCount);
+    if (!isFocused || reactionCount === shownReactionCount.current) return;
+
+    const timer = setTimeout(() => {
+      shownReactionCount.current = reactionCount;
       reactionProgress.set(0);
       reactionProgress.set(withTiming(1, REACTION_TIMING));
-    }
-    shownReactionCount.current = reactionCount;
+    }, REACTION_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isFocused, reactionCount, reactionProgress]);
 
   const animatedStyle = useAnimatedStyle(() => {
@@ -68,7 +75,7 @@ export function Companion({ reactionCount = 0, ...artworkProps }: CompanionProps
       testID="companion"
       style={[{ width: size, height: size, pointerEvents: 'none' }, animatedStyle]}
     >
-      <CompanionArtwork {...artworkProps} />
+      <CrossfadeArtwork {...artworkProps} isVisible={isFocused} />
     </Animated.View>
   );
 }

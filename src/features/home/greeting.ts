@@ -1,0 +1,6 @@
+/** Returns the greeting for the local `hour` (0–23). */
+export function getGreeting(hour: number): string {
+  if (hour >= 5 && hour < 12) return 'Good morning';
+  if (hour >= 12 && hour < 18) return 'Good afternoon';
+  return 'Good evening';
+}
