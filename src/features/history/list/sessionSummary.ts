@@ -1,0 +1,122 @@
+import { sum } from 'simple-statistics';
+
+import {
+  ASSESSMENT_NAMES,
+  describeDelta,
+  INVALID_REASON_TITLES,
+} from '@/components/content/assessment';
+import { CIRCUIT_LENGTH_NAMES, DRILL_CONTENT } from '@/components/content/drills';
+import type { IconName } from '@/components/Icon';
+import { formatCount, formatPercent } from '@/core/format';
+import { getRatio } from '@/core/math';
+import type { AssessmentResult } from '@/domain/assessment/records';
+import { CELL_COUNT } from '@/domain/challenge/records';
+import { DRILL_CATEGORIES } from '@/domain/practice/catalog';
+import type { DrillRun } from '@/domain/practice/records';
+import type { AssessmentSession, ChallengeSession, Session, SessionOfKind } from '@/domain/session';
+import type { ColorName } from '@/theme/themes';
+
+interface SessionSummary {
+  icon: IconName;
+  iconColor: ColorName;
+  title: string;
+  subtitle: string;
+  value: string;
+}
+
+function describeAssessment(result: AssessmentResult): string {
+  if (!result.valid) {
+    return result.invalidReasons.map((reason) => INVALID_REASON_TITLES[reason]).join(' · ');
+  }
+  return result.familiarityFlag
+    ? `${describeDelta(result)} · may be familiarity`
+    : describeDelta(result);
+}
+
+function summarizeAssessment({ kind, result }: AssessmentSession): SessionSummary {
+  return {
+    icon: kind === 'weekly' ? 'calendar-clear' : 'eye',
+    iconColor: 'primary',
+    title: ASSESSMENT_NAMES[kind],
+    subtitle: describeAssessment(result),
+    value: String(result.index),
+  };
+}
+
+function summarizeChallenge(
+  { kind, status, result }: ChallengeSession,
+  startTime: string,
+): SessionSummary {
+  return {
+    icon: kind === 'daily' ? 'flash' : 'flash-outline',
+    iconColor: 'consistency',
+    title: kind === 'daily' ? 'Daily challenge' : 'Practice challenge',
+    subtitle: status === 'completed' ? startTime : `${startTime} · left early`,
+    value: `${result.hits}/${CELL_COUNT}`,
+  };
+}
+
+function describeLevel({ levelBefore, levelAfter }: DrillRun): string {
+  if (levelAfter === levelBefore) return `level ${levelAfter}`;
+  return `${levelAfter > levelBefore ? 'up' : 'down'} to level ${levelAfter}`;
+}
+
+function summarizeDrill({ result }: SessionOfKind<'drill'>): SessionSummary {
+  const { icon, name } = DRILL_CONTENT[result.drillId];
+  return {
+    icon,
+    iconColor: DRILL_CATEGORIES[result.drillId],
+    title: name,
+    subtitle: `Drill · ${describeLevel(result)}`,
+    value: formatPercent(result.accuracy),
+  };
+}
+
+function summarizeCircuit({ status, result }: SessionOfKind<'circuit'>): SessionSummary {
+  const { length, drillIds, runs } = result;
+  const plannedDrills = formatCount(drillIds.length, 'drill');
+  return {
+    icon: 'repeat',
+    iconColor: 'responseControl',
+    title: `${CIRCUIT_LENGTH_NAMES[length]} circuit`,
+    subtitle:
+      status === 'completed' ? plannedDrills : `${runs.length} of ${plannedDrills} · ended early`,
+    value: formatPercent(getRatio(sum(runs.map((run) => run.accuracy)), runs.length)),
+  };
+}
+
+function describeFocus({ status, result }: SessionOfKind<'focus'>, startTime: string): string {
+  if (status === 'completed') return `Focus · ${startTime}`;
+  // Only a session that was recovered after a kill ends early with its full length.
+  const isCreditedInFull = result.actualSec >= result.plannedMin * 60;
+  return isCreditedInFull ? `${result.plannedMin} min · app was closed` : 'Focus · ended early';
+}
+
+function summarizeFocus(session: SessionOfKind<'focus'>, startTime: string): SessionSummary {
+  const { taskName, actualSec } = session.result;
+  return {
+    icon: 'timer',
+    iconColor: 'tracking',
+    title: taskName,
+    subtitle: describeFocus(session, startTime),
+    value: actualSec < 60 ? `${actualSec} sec` : `${Math.floor(actualSec / 60)} min`,
+  };
+}
+
+/** Returns the content of the row for `session`. `startTime` is its formatted time of day. */
+export function summarizeSession(session: Session, startTime: string): SessionSummary {
+  switch (session.kind) {
+    case 'assessment':
+    case 'weekly':
+      return summarizeAssessment(session);
+    case 'daily':
+    case 'practice_challenge':
+      return summarizeChallenge(session, startTime);
+    case 'drill':
+      return summarizeDrill(session);
+    case 'circuit':
+      return summarizeCircuit(session);
+    case 'focus':
+      return summarizeFocus(session, startTime);
+  }
+}
