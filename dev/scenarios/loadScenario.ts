@@ -4,7 +4,12 @@ import type { KeyValueStorage } from '@/services/storage/storage';
 import { seedStorage, type SeedData } from '@test/seedStorage';
 import { createFakeStorage } from '@test/storage.fake';
 
-import { createFirstResultHistory, createRetestOpenHistory } from './firstWeeks';
+import {
+  createFirstResultHistory,
+  createInvalidOnlyHistory,
+  createRetestOpenHistory,
+} from './firstWeeks';
+import { generateHistory } from './generateHistory';
 import { createThreeMonthsHistory } from './threeMonths';
 
 interface Scenario {
@@ -16,9 +21,14 @@ interface Scenario {
 const SCENARIOS: Record<string, Scenario> = {
   'fresh-install': { createSeedData: () => ({ settings: { onboarded: false } }) },
   'no-results': { createSeedData: () => ({}) },
+  'invalid-only': { createSeedData: createInvalidOnlyHistory },
   'first-result': { createSeedData: createFirstResultHistory },
   'retest-open': { createSeedData: createRetestOpenHistory },
   'three-months': { createSeedData: createThreeMonthsHistory },
+  'ten-thousand-sessions': {
+    createSeedData: (now) => generateHistory(10_000, now),
+    isInMemory: true,
+  },
 };
 
 export const SCENARIO_NAMES = Object.keys(SCENARIOS);

@@ -1,6 +1,8 @@
 import { createRandom, type Random } from '@/core/random';
 import type { TrialsBySessionId } from '@/data/repository';
 import { isAssessmentSession } from '@/domain/assessment/comparison';
+import type { DrillProgress } from '@/domain/practice/progress';
+import type { DrillId } from '@/domain/practice/records';
 import {
   startSession,
   type AssessmentSession,
@@ -16,6 +18,7 @@ const SEED = 1;
 export interface SimulationState {
   random: Random;
   assessments: AssessmentSession[];
+  progressByDrillId: Map<DrillId, DrillProgress>;
   trialsBySessionId: Map<string, readonly TrialEvent[]>;
 }
 
@@ -37,6 +40,7 @@ export function simulateHistory(plans: readonly SessionPlan[]): SimulatedHistory
   const state: SimulationState = {
     random: createRandom(SEED),
     assessments: [],
+    progressByDrillId: new Map(),
     trialsBySessionId: new Map(),
   };
   const sessions = [...plans]

@@ -1,6 +1,12 @@
+import { createRange } from '@/core/array';
+import type { DrillId } from '@/domain/practice/records';
+
 import { createSessionPlanner, type SessionPlanner } from './sessionPlanner';
-import { createAssessmentSimulator, createFocusSimulator } from './sessionSimulators';
 import { simulateHistory, type SessionPlan, type SimulatedHistory } from './simulateHistory';
+import { createAssessmentSimulator } from './simulators/assessment';
+import { createDailySimulator, simulatePracticeChallenge } from './simulators/challenge';
+import { createFocusSimulator } from './simulators/focus';
+import { createCircuitSimulator, createDrillSimulator } from './simulators/practice';
 
 /** Each id names the state that its result screen shows. */
 const ASSESSMENTS = [
@@ -40,8 +46,73 @@ function planFocusStates(planSession: SessionPlanner): SessionPlan[] {
   ];
 }
 
+function planChallengeStates(planSession: SessionPlanner): SessionPlan[] {
+  return [
+    planSession('practice-challenge', 1, '07:55', simulatePracticeChallenge),
+    planSession('daily-abandoned', 1, '08:05', createDailySimulator({ playedTrialCount: 9 })),
+    planSession('daily', 0, '08:05', createDailySimulator()),
+  ];
+}
+
+/** Plans one run for each of `accuracies`, minutes apart. The last run gets `id`. */
+function planDrillRuns(
+  planSession: SessionPlanner,
+  id: string,
+  daysAgo: number,
+  drillId: DrillId,
+  accuracies: readonly number[],
+): SessionPlan[] {
+  return accuracies.map((accuracy, index) => {
+    const runId = index === accuracies.length - 1 ? id : `${id}-${index}`;
+    return planSession(
+      runId,
+      daysAgo,
+      `18:0${index * 2}`,
+      createDrillSimulator({ drillId, accuracy }),
+    );
+  });
+}
+
+function planPracticeStates(planSession: SessionPlanner): SessionPlan[] {
+  return [
+    ...planDrillRuns(planSession, 'drill-level-up', 4, 'signal', [0.75, 0.9, 0.925]),
+    ...planDrillRuns(planSession, 'drill-level-down', 2, 'signal', [0.55, 0.5]),
+    ...planDrillRuns(planSession, 'drill', 1, 'interference', [0.8]),
+    planSession(
+      'circuit-ended-early',
+      2,
+      '12:30',
+      createCircuitSimulator({ length: 'standard', finishedCount: 2 }),
+    ),
+    planSession('circuit', 1, '12:30', createCircuitSimulator({ length: 'standard' })),
+  ];
+}
+
+const ROUTINE = [
+  { name: 'daily', intervalDays: 2, time: '08:05', simulateSession: createDailySimulator() },
+  { name: 'focus', intervalDays: 3, time: '10:15', simulateSession: createFocusSimulator() },
+  { name: 'circuit', intervalDays: 3, time: '12:30', simulateSession: createCircuitSimulator() },
+  { name: 'drill', intervalDays: 2, time: '18:00', simulateSession: createDrillSimulator() },
+];
+
+function planRoutine(planSession: SessionPlanner): SessionPlan[] {
+  // The last five days hold the sessions with named states.
+  const routineDaysAgo = createRange(90).slice(5);
+  return ROUTINE.flatMap(({ name, intervalDays, time, simulateSession }) =>
+    routineDaysAgo
+      .filter((daysAgo) => daysAgo % intervalDays === 0)
+      .map((daysAgo) => planSession(`${name}-${daysAgo}`, daysAgo, time, simulateSession)),
+  );
+}
+
 /** Three months of regular use, with every state of every session kind. */
 export function createThreeMonthsHistory(now: Date): SimulatedHistory {
   const planSession = createSessionPlanner(now);
-  return simulateHistory([...planAssessments(planSession), ...planFocusStates(planSession)]);
+  return simulateHistory([
+    ...planAssessments(planSession),
+    ...planChallengeStates(planSession),
+    ...planPracticeStates(planSession),
+    ...planFocusStates(planSession),
+    ...planRoutine(planSession),
+  ]);
 }

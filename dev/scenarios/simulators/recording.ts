@@ -18,25 +18,25 @@ function drawResponseMs(minMs: number, errorLevel: number, random: Random): numb
   return Math.round(minMs + random.drawFloat(0, 70) + tailMs);
 }
 
-/** Returns the response time to one Signal Watch stimulus, or null without a response. */
-export function drawSignalResponseMs(
-  stimulusType: string,
+export function simulateSignalTrial(
+  stimulusType: 'signal' | 'decoy',
+  onsetMs: number,
   errorLevel: number,
   random: Random,
-): number | null {
-  const responseRate = stimulusType === 'signal' ? 1 - 0.2 * errorLevel : 0.8 * errorLevel;
-  return random.drawFloat(0, 1) < responseRate ? drawResponseMs(260, errorLevel, random) : null;
+): TrialEvent {
+  const isSignal = stimulusType === 'signal';
+  const hasResponse = random.drawFloat(0, 1) < (isSignal ? 1 - 0.2 * errorLevel : 0.8 * errorLevel);
+  const responseMs = hasResponse ? drawResponseMs(260, errorLevel, random) : null;
+  return { task: 'signal', stimulusType, onsetMs, responseMs, correct: hasResponse === isSignal };
 }
 
 function simulateSignalTrials(errorLevel: number, random: Random): TrialEvent[] {
   const block = [...repeatItem('signal', 21), ...repeatItem('decoy', 9)];
-  const stimulusTypes = createRange(3).flatMap(() => random.shuffleItems(block));
-  return stimulusTypes.map((stimulusType, index) => {
-    const responseMs = drawSignalResponseMs(stimulusType, errorLevel, random);
-    const correct = (responseMs !== null) === (stimulusType === 'signal');
-    const onsetMs = (index + 1) * SIGNAL_INTERVAL_MS;
-    return { task: 'signal', stimulusType, onsetMs, responseMs, correct };
-  });
+  return createRange(3)
+    .flatMap(() => random.shuffleItems(block))
+    .map((stimulusType, index) =>
+      simulateSignalTrial(stimulusType, (index + 1) * SIGNAL_INTERVAL_MS, errorLevel, random),
+    );
 }
 
 function simulateInterferenceTrials(errorLevel: number, random: Random): TrialEvent[] {
