@@ -25,6 +25,20 @@ export function findLatestValidAssessment(
   return assessments.findLast(({ startedAt }) => new Date(startedAt) <= now) ?? assessments.at(-1);
 }
 
+/**
+ * Returns the assessment from which the stored delta of `session` was computed. Returns undefined
+ * when the preceding valid one does not match that delta, as after a restore merges two histories.
+ */
+export function findComparedAssessment(
+  sessions: readonly Session[],
+  session: AssessmentSession,
+): AssessmentSession | undefined {
+  const assessments = getValidAssessments(sessions);
+  const previous = assessments[assessments.findIndex(({ id }) => id === session.id) - 1];
+  const { index, deltaVsPrev } = session.result;
+  return previous && index - previous.result.index === deltaVsPrev ? previous : undefined;
+}
+
 export function getDeltaLabel(delta: number): DeltaLabel {
   if (Math.abs(delta) < MIN_MEANINGFUL_DELTA) return 'about_same';
   return delta > 0 ? 'up' : 'down';

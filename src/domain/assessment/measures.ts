@@ -5,8 +5,8 @@ import { clamp, getRatio } from '@/core/math';
 
 import { getCorrectResponseTimes, type TrialEvent } from '../trial';
 
-// Each function returns a category's unrounded score with the terms it was computed from, so that
-// the screens that explain a score show the same arithmetic that produced it.
+// Each measure holds a category's unrounded, unclamped score with the terms it was computed from,
+// so that the screens that explain a score show the same arithmetic that produced it.
 
 export const POINTS_PER_UNIT_VARIATION = 200;
 export const COST_MS_PER_POINT = 4;
@@ -40,7 +40,7 @@ export function filterByStimulus(
   return trials.filter((trial) => trial.stimulusType === stimulusType);
 }
 
-function getAccuracy(trials: readonly TrialEvent[]): Proportion {
+export function getAccuracy(trials: readonly TrialEvent[]): Proportion {
   return getProportion(trials, (trial) => trial.correct);
 }
 
@@ -53,15 +53,25 @@ interface SustainedMeasure {
   score: number;
 }
 
-export function measureSustained(trials: readonly TrialEvent[]): SustainedMeasure {
+/** Returns the signals of each third of Signal Watch. The middle third takes the remainder. */
+export function splitSignalsByThird(
+  trials: readonly TrialEvent[],
+): Record<'first' | 'middle' | 'last', TrialEvent[]> {
   const taskTrials = filterByTask(trials, 'signal');
   const thirdLength = Math.floor(taskTrials.length / 3);
-  const getHits = (subset: TrialEvent[]): Proportion =>
-    getAccuracy(filterByStimulus(subset, 'signal'));
+  const lastThirdIndex = taskTrials.length - thirdLength;
+  return {
+    first: filterByStimulus(taskTrials.slice(0, thirdLength), 'signal'),
+    middle: filterByStimulus(taskTrials.slice(thirdLength, lastThirdIndex), 'signal'),
+    last: filterByStimulus(taskTrials.slice(lastThirdIndex), 'signal'),
+  };
+}
 
-  const firstThirdHits = getHits(taskTrials.slice(0, thirdLength));
-  const lastThirdHits = getHits(taskTrials.slice(taskTrials.length - thirdLength));
-  const hits = getHits(taskTrials);
+export function measureSustained(trials: readonly TrialEvent[]): SustainedMeasure {
+  const { first, middle, last } = splitSignalsByThird(trials);
+  const firstThirdHits = getAccuracy(first);
+  const lastThirdHits = getAccuracy(last);
+  const hits = getAccuracy([...first, ...middle, ...last]);
   const retentionRatio = firstThirdHits.count === 0 ? 1 : lastThirdHits.rate / firstThirdHits.rate;
   const score = retentionRatio * hits.rate * 100;
   return { firstThirdHits, lastThirdHits, hits, retentionRatio, score };
@@ -101,6 +111,12 @@ function measureSpread(trials: readonly TrialEvent[]): ResponseTimeSpread | null
   return { meanMs, standardDeviationMs, variation: getRatio(standardDeviationMs, meanMs) };
 }
 
+/** Combines the tasks' coefficients of variation. `variations` must not be empty. */
+export function scoreVariations(variations: number[]): { meanVariation: number; score: number } {
+  const meanVariation = mean(variations);
+  return { meanVariation, score: 100 - meanVariation * POINTS_PER_UNIT_VARIATION };
+}
+
 export function measureConsistency(trials: readonly TrialEvent[]): ConsistencyMeasure {
   // Pooling both tasks would measure the speed difference between them.
   const signalSpread = measureSpread(filterByTask(trials, 'signal'));
@@ -111,9 +127,7 @@ export function measureConsistency(trials: readonly TrialEvent[]): ConsistencyMe
   if (variations.length === 0) {
     return { signalSpread, interferenceSpread, meanVariation: null, score: 0 };
   }
-  const meanVariation = mean(variations);
-  const score = 100 - Math.min(100, meanVariation * POINTS_PER_UNIT_VARIATION);
-  return { signalSpread, interferenceSpread, meanVariation, score };
+  return { signalSpread, interferenceSpread, ...scoreVariations(variations) };
 }
 
 interface DistractorMeasure {

@@ -5,12 +5,14 @@ import { countSchema, createIntegerSchema } from '../fields';
 
 const scoreSchema = createIntegerSchema(0, 100);
 
-const invalidReasonSchema = v.picklist([
+export const INVALID_REASONS = [
   'no_responses',
   'anticipatory_responses',
   'pause_limit_exceeded',
   'same_position',
-]);
+] as const;
+
+const invalidReasonSchema = v.picklist(INVALID_REASONS);
 
 const deltaLabelSchema = v.picklist(['up', 'down', 'about_same']);
 

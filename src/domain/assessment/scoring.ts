@@ -12,18 +12,22 @@ import {
   measureTracking,
 } from './measures';
 
-function roundScore({ score }: { score: number }): number {
-  return Math.round(clamp(score, 0, 100));
+/** Keeps an exact half rounding up: `84 * (41 / 56)` is 61.5, but evaluates to 61.49999999999999. */
+const FLOATING_POINT_TOLERANCE = 1e-9;
+
+/** Clamps `score` to 0–100 and rounds it half up. */
+export function roundScore(score: number): number {
+  return Math.round(clamp(score, 0, 100) + FLOATING_POINT_TOLERANCE);
 }
 
 /** Returns the five category scores of `trials`, each an integer from 0 to 100. */
 export function scoreCategories(trials: readonly TrialEvent[]): CategoryScores {
   return {
-    sustained: roundScore(measureSustained(trials)),
-    responseControl: roundScore(measureResponseControl(trials)),
-    consistency: roundScore(measureConsistency(trials)),
-    distractor: roundScore(measureDistractor(trials)),
-    tracking: roundScore(measureTracking(trials)),
+    sustained: roundScore(measureSustained(trials).score),
+    responseControl: roundScore(measureResponseControl(trials).score),
+    consistency: roundScore(measureConsistency(trials).score),
+    distractor: roundScore(measureDistractor(trials).score),
+    tracking: roundScore(measureTracking(trials).score),
   };
 }
 
