@@ -13,6 +13,7 @@ const ACTION_BUTTONS = {
   close: { icon: 'close', accessibilityLabel: 'Close' },
   minimize: { icon: 'chevron-down', accessibilityLabel: 'Minimise' },
   pause: { icon: 'pause', accessibilityLabel: 'Pause' },
+  resume: { icon: 'play', accessibilityLabel: 'Continue' },
 } satisfies Record<string, { icon: IconName; accessibilityLabel: string }>;
 
 interface ScreenHeaderProps {

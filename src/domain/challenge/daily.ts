@@ -1,4 +1,17 @@
-import type { Session, SessionOfKind } from '../session';
+import type { Session, SessionOfKind, SessionStart } from '../session';
+import type { TrialEvent } from '../trial';
+import { gradeChallenge } from './grid';
+import { hashDateKey } from './schedule';
+
+/** Returns the daily run with the `trials` played so far. It belongs to the date of `start`. */
+export function createUnfinishedDaily(
+  start: SessionStart,
+  trials: readonly TrialEvent[],
+): SessionOfKind<'daily'> {
+  const dateKey = start.startedAt.slice(0, 'YYYY-MM-DD'.length);
+  const result = { dateKey, ...gradeChallenge(hashDateKey(dateKey), trials) };
+  return { kind: 'daily', ...start, endedAt: null, status: 'abandoned', result };
+}
 
 /** Returns the daily run of `dateKey`. When a restore has added a second, the earlier one counts. */
 export function findDailySession(

@@ -1,4 +1,3 @@
-import type { GradedTrial } from './matching';
 import type { TaskRecording } from './recording';
 import { getWindowEndMs, LEAD_IN_MS, type ScheduledTrial } from './schedule';
 
@@ -13,13 +12,12 @@ export interface SchedulePosition {
  */
 export function rewindToUnansweredTrial(
   trials: readonly ScheduledTrial[],
-  currentTrial: GradedTrial | undefined,
   pausedAt: SchedulePosition,
+  isAnswered: boolean,
 ): SchedulePosition {
-  const shouldRepeat =
-    currentTrial !== undefined &&
-    currentTrial.response === undefined &&
-    pausedAt.elapsedMs < getWindowEndMs(currentTrial.trial);
+  const currentTrial = trials[pausedAt.nextTrialIndex - 1];
+  const isOpen = currentTrial !== undefined && pausedAt.elapsedMs < getWindowEndMs(currentTrial);
+  const shouldRepeat = isOpen && !isAnswered;
   const nextTrialIndex = shouldRepeat ? pausedAt.nextTrialIndex - 1 : pausedAt.nextTrialIndex;
   const nextOnsetMs = trials[nextTrialIndex]?.onsetMs ?? Infinity;
   return { nextTrialIndex, elapsedMs: Math.min(pausedAt.elapsedMs, nextOnsetMs - LEAD_IN_MS) };

@@ -24,7 +24,7 @@ export interface Presentation extends FrameSample {
 
 /** What happened during a fixed-pace task. Grading is a pure function of it and the schedule. */
 export interface TaskRecording {
-  /** At most one for each trial, in trial order. */
+  /** One for each trial shown so far, in trial order. */
   presentations: readonly Presentation[];
   /** Touch-downs, in timestamp order. */
   touches: readonly TouchSample[];
@@ -44,6 +44,23 @@ export function addTouch(recording: TaskRecording, touch: TouchSample): TaskReco
   const touches = [...recording.touches, touch];
   touches.sort((first, second) => first.timestamp - second.timestamp);
   return { ...recording, touches };
+}
+
+/** Discards the presentations of `trialIndex` and later trials, which are about to repeat. */
+export function discardFromTrial(recording: TaskRecording, trialIndex: number): TaskRecording {
+  return { ...recording, presentations: recording.presentations.slice(0, trialIndex) };
+}
+
+export function addPresentation(
+  recording: TaskRecording,
+  presentation: Presentation,
+): TaskRecording {
+  const { presentations } = discardFromTrial(recording, presentation.trialIndex);
+  return { ...recording, presentations: [...presentations, presentation] };
+}
+
+export function addResume(recording: TaskRecording, frame: FrameSample): TaskRecording {
+  return { ...recording, resumes: [...recording.resumes, frame] };
 }
 
 export function hasPauseBetween(

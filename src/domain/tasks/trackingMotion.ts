@@ -13,8 +13,10 @@ const MAX_TURN_PER_STEP = (8 * Math.PI) / STEPS_PER_SECOND;
 const MAX_WANDER_PER_STEP = 0.025;
 const WANDER_CHANGE_PER_STEP = 0.005;
 /** A dot starts to steer when it is this many steps of travel from another dot or a wall. */
-const AVOIDANCE_STEP_COUNT = 10;
-const REPULSION_STRENGTH = 5;
+const AVOIDANCE_STEP_COUNT = 12;
+const REPULSION_STRENGTH = 10;
+/** The share of the desired turn that one step makes. Lower values give rounder curves. */
+const STEERING_GAIN = 0.16;
 const START_CLEARANCE = 0.07;
 
 /** The centre of one dot at each step. */
@@ -74,7 +76,7 @@ function moveDot(dot: Dot, repulsion: Point, stepLength: number, random: Random)
   const wander = clamp(dot.wander + wanderChange, -MAX_WANDER_PER_STEP, MAX_WANDER_PER_STEP);
   const forwardForce = repulsion.x * Math.cos(dot.heading) + repulsion.y * Math.sin(dot.heading);
   const sidewaysForce = repulsion.y * Math.cos(dot.heading) - repulsion.x * Math.sin(dot.heading);
-  const turn = wander + Math.atan2(sidewaysForce, 1 + forwardForce);
+  const turn = wander + STEERING_GAIN * Math.atan2(sidewaysForce, 1 + forwardForce);
   const heading = dot.heading + clamp(turn, -MAX_TURN_PER_STEP, MAX_TURN_PER_STEP);
   return {
     x: dot.x + Math.cos(heading) * stepLength,

@@ -1,0 +1,1 @@
+export { signalWatchDefinition as baitDefinition } from '../signalWatch/definition';

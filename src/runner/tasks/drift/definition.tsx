@@ -1,0 +1,1 @@
+export { signalWatchDefinition as driftDefinition } from '../signalWatch/definition';

@@ -1,0 +1,1 @@
+export { signalWatchDefinition as feedDefinition } from '../signalWatch/definition';

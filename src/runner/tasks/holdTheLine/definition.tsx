@@ -1,0 +1,1 @@
+export { signalWatchDefinition as holdTheLineDefinition } from '../signalWatch/definition';

@@ -1,0 +1,1 @@
+export { signalWatchDefinition as metronomeDefinition } from '../signalWatch/definition';

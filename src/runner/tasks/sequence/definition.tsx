@@ -1,0 +1,1 @@
+export { signalWatchDefinition as sequenceDefinition } from '../signalWatch/definition';

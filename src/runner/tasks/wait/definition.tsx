@@ -1,0 +1,1 @@
+export { signalWatchDefinition as waitDefinition } from '../signalWatch/definition';
