@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { useSessionStart } from '@/hooks/useSessionStart';
+
+import { DailyChallengeIntro } from './DailyChallengeIntro';
+import { DailyChallengeRun } from './DailyChallengeRun';
 
 export function DailyChallengeScreen(): ReactNode {
-  return (
-    <Screen header={<ScreenHeader action="close" title="DailyChallengeScreen" />}>{null}</Screen>
-  );
+  const [start, startNewSession] = useSessionStart();
+
+  if (start) return <DailyChallengeRun start={start} />;
+  return <DailyChallengeIntro onStart={startNewSession} />;
 }

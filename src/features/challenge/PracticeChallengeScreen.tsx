@@ -1,10 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Badge } from '@/components/Badge';
+import { useSessionStart } from '@/hooks/useSessionStart';
+
+import { ChallengeIntro } from './ChallengeIntro';
+import { PracticeChallengeRun } from './PracticeChallengeRun';
 
 export function PracticeChallengeScreen(): ReactNode {
+  const [start, startNewSession] = useSessionStart();
+
+  if (start) return <PracticeChallengeRun start={start} />;
   return (
-    <Screen header={<ScreenHeader action="close" title="PracticeChallengeScreen" />}>{null}</Screen>
+    <ChallengeIntro
+      title="Practice challenge"
+      limitBadge={<Badge label="As often as you like" icon="infinite" />}
+      onStart={startNewSession}
+    />
   );
 }

@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AssessmentResultScreen } from './assessment/AssessmentResultScreen';
-import { ChallengeResultScreen } from './challenge/ChallengeResultScreen';
+import { DailyResultScreen } from './challenge/DailyResultScreen';
+import { PracticeChallengeResultScreen } from './challenge/PracticeChallengeResultScreen';
 import { FocusResultScreen } from './focus/FocusResultScreen';
 import { CircuitResultScreen } from './practice/CircuitResultScreen';
 import { DrillResultScreen } from './practice/DrillResultScreen';
@@ -20,8 +21,9 @@ export function SessionScreen(): ReactNode {
     case 'weekly':
       return <AssessmentResultScreen session={session} />;
     case 'daily':
+      return <DailyResultScreen session={session} />;
     case 'practice_challenge':
-      return <ChallengeResultScreen session={session} />;
+      return <PracticeChallengeResultScreen session={session} />;
     case 'drill':
       return <DrillResultScreen session={session} isJustFinished={isJustFinished} />;
     case 'circuit':

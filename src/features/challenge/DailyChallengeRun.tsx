@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+
+import { closeScreen, showFinishedSession } from '@/components/navigation';
+import { createUnfinishedDaily } from '@/domain/challenge/daily';
+import { completeSession, type SessionStart } from '@/domain/session';
+import type { TaskOutcome } from '@/domain/tasks/recording';
+import { PausePanel } from '@/runner/PausePanel';
+import { Runner } from '@/runner/Runner';
+import { useSessionStore } from '@/state/StoresContext';
+
+import { createChallengeStep } from './challengeStep';
+
+/** Saves the run before its first stimulus and at each pause, so leaving gives no second try. */
+export function DailyChallengeRun({ start }: { start: SessionStart }): ReactNode {
+  const saveSession = useSessionStore((state) => state.saveSession);
+  const [isAttemptUsed, setIsAttemptUsed] = useState(false);
+  const unplayedSession = createUnfinishedDaily(start, []);
+
+  function saveAttempt(): void {
+    if (isAttemptUsed) return;
+    setIsAttemptUsed(true);
+    void saveSession(unplayedSession);
+  }
+
+  function saveProgress({ trials }: TaskOutcome): void {
+    void saveSession(createUnfinishedDaily(start, trials), trials);
+  }
+
+  function saveResult({ trials }: TaskOutcome): void {
+    const session = createUnfinishedDaily(start, trials);
+    void saveSession({ ...session, ...completeSession(start, new Date()) }, trials);
+    showFinishedSession(start.id);
+  }
+
+  return (
+    <Runner
+      steps={[createChallengeStep('Daily', unplayedSession.result.seed, saveProgress)]}
+      renderPausePanel={(controls) => (
+        <PausePanel
+          controls={controls}
+          title="Challenge paused"
+          body={
+            isAttemptUsed
+              ? 'This is today’s one try. If you leave, the cells you haven’t played count as misses.'
+              : 'No ring has been shown yet.'
+          }
+          abandonNote={
+            isAttemptUsed ? 'There’s no second try today.' : 'Leaving now keeps today’s try.'
+          }
+        />
+      )}
+      onTaskStart={saveAttempt}
+      onFinish={saveResult}
+      onAbandon={closeScreen}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ChallengeGrid } from '@/components/challenge/ChallengeGrid';
+import { Columns } from '@/components/Columns';
+import { StatTile } from '@/components/StatTile';
+import { Text } from '@/components/Text';
+import { CELL_COUNT, type ChallengeResult } from '@/domain/challenge/records';
+import { spacing } from '@/theme/tokens';
+
+const MAX_CELL_SIZE = 56;
+
+interface ChallengeSummaryProps {
+  result: ChallengeResult;
+  dateLabel: string;
+  note: string;
+}
+
+export function ChallengeSummary({ result, dateLabel, note }: ChallengeSummaryProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const { grid, hits, falseTaps } = result;
+  const misses = CELL_COUNT - hits - falseTaps;
+  const cellSize = Math.min(MAX_CELL_SIZE, Math.floor(height / 15));
+
+  return (
+    <View style={[styles.summary, { gap: cellSize * 0.36 }]}>
+      <View style={styles.summary}>
+        <Text variant="overline" color="textSecondary" align="center">
+          {dateLabel}
+        </Text>
+        <Text variant="scoreMedium">
+          {hits}
+          <Text variant="title" color="textSecondary" style={styles.total}>
+            {` of ${CELL_COUNT}`}
+          </Text>
+        </Text>
+      </View>
+      <ChallengeGrid grid={grid} cellSize={cellSize} columnCount={CELL_COUNT / 2} />
+      <Columns>
+        <StatTile value={String(hits)} label={hits === 1 ? 'Hit' : 'Hits'} />
+        <StatTile value={String(misses)} label={misses === 1 ? 'Miss' : 'Misses'} />
+        <StatTile value={String(falseTaps)} label={falseTaps === 1 ? 'False tap' : 'False taps'} />
+      </Columns>
+      <Text variant="caption" color="textSecondary" align="center">
+        {note}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center' },
+  // A nested span's own line height would clip the larger digits around it.
+  total: { lineHeight: undefined },
+});
