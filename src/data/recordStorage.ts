@@ -2,18 +2,20 @@ import * as v from 'valibot';
 
 import type { KeyValueStorage } from '@/services/storage/storage';
 
+import { parseJson } from './json';
 import { getCorruptCopyKey } from './storageKeys';
 
 type Schema<Value> = v.GenericSchema<unknown, Value>;
 
-/** Validated JSON values. A corrupt value is copied to another key before it is overwritten. */
+/** Validated JSON values. A corrupt value is copied to another key before it is replaced or removed. */
 export interface RecordStorage {
   /** Resolves to null when `key` is absent or corrupt. */
   readRecord: <Value>(key: string, schema: Schema<Value>) => Promise<Value | null>;
   /** Resolves to the items of the list at `key` that match `itemSchema`. */
   readList: <Item>(key: string, itemSchema: Schema<Item>) => Promise<Item[]>;
   writeValue: (key: string, value: unknown) => Promise<void>;
-  /** Removes `keys` without keeping a copy. */
+  removeValue: (key: string) => Promise<void>;
+  /** Removes `keys` without copying their corrupt values. */
   removeKeys: (keys: readonly string[]) => Promise<void>;
   hasCorruptValues: () => boolean;
   /** Copies each corrupt value, then leaves only its readable items at its key. */
@@ -23,14 +25,6 @@ export interface RecordStorage {
 interface CorruptValue {
   text: string;
   readableItems: unknown[];
-}
-
-const jsonSchema = v.pipe(v.string(), v.parseJson());
-
-/** Returns undefined, which matches no record schema, when `text` is not JSON. */
-function parseJson(text: string): unknown {
-  const result = v.safeParse(jsonSchema, text);
-  return result.success ? result.output : undefined;
 }
 
 export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
@@ -50,6 +44,11 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
   async function removeKeys(keys: readonly string[]): Promise<void> {
     await storage.multiRemove(keys);
     keys.forEach((key) => corruptValues.delete(key));
+  }
+
+  async function removeValue(key: string): Promise<void> {
+    await copyCorruptValue(key);
+    await removeKeys([key]);
   }
 
   async function readRecord<Value>(key: string, schema: Schema<Value>): Promise<Value | null> {
@@ -84,8 +83,7 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
       if (readableItems.length > 0) {
         await writeValue(key, readableItems);
       } else {
-        await copyCorruptValue(key);
-        await removeKeys([key]);
+        await removeValue(key);
       }
     }
   }
@@ -94,6 +92,7 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
     readRecord,
     readList,
     writeValue,
+    removeValue,
     removeKeys,
     hasCorruptValues: () => corruptValues.size > 0,
     repairCorruptValues,

@@ -25,6 +25,7 @@ import {
 
 const SCHEMA_VERSION = 1;
 const schemaVersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+const trialsSchema = v.array(trialEventSchema);
 
 export interface StoredData {
   /** Oldest first. */
@@ -39,7 +40,9 @@ export type TrialsBySessionId = ReadonlyMap<string, readonly TrialEvent[]>;
 /** All stored records. Writes run one at a time, and reject until `loadData` has succeeded. */
 export interface Repository {
   loadData: () => Promise<StoredData>;
-  /** Resolves to an empty list for a session without stored trials. */
+  /** Returns the sessions that storage holds now, oldest first, without reading it. */
+  getStoredSessions: () => Session[];
+  /** Resolves to an empty list when the trials are absent or corrupt. */
   loadTrials: (sessionId: string) => Promise<TrialEvent[]>;
   /** Replaces by session id. Writes each month once, after the trials of its sessions. */
   saveSessions: (sessions: readonly Session[], trials: TrialsBySessionId) => Promise<void>;
@@ -70,16 +73,22 @@ export function createRepository(deviceStorage: KeyValueStorage): Repository {
     isVersionStored = storedVersion !== null;
   }
 
+  function getStoredSessions(): Session[] {
+    const keys = [...sessionsByKey.keys()].sort();
+    return sortSessions(keys.flatMap((key) => sessionsByKey.get(key) ?? []));
+  }
+
   async function loadSessions(): Promise<Session[]> {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(SESSIONS_KEY_PREFIX));
-    const months = await Promise.all(
-      keys.sort().map(async (key) => {
-        const sessions = await records.readList(key, sessionSchema);
-        sessionsByKey.set(key, sessions);
-        return sessions;
-      }),
+    await Promise.all(
+      keys.map(async (key) => sessionsByKey.set(key, await records.readList(key, sessionSchema))),
     );
-    return sortSessions(months.flat());
+    return getStoredSessions();
+  }
+
+  async function loadTrials(sessionId: string): Promise<TrialEvent[]> {
+    // Measures from a subset of the trials would be wrong, so the list is valid only as a whole.
+    return (await records.readRecord(getTrialsKey(sessionId), trialsSchema)) ?? [];
   }
 
   async function loadData(): Promise<StoredData> {
@@ -124,12 +133,16 @@ export function createRepository(deviceStorage: KeyValueStorage): Repository {
   }
 
   async function deleteUserData(): Promise<void> {
+    // One month at a time and before the trials, so that a failure leaves only whole sessions.
+    for (const key of [...sessionsByKey.keys()]) {
+      await records.removeKeys([key]);
+      sessionsByKey.delete(key);
+    }
     const excludedKeys = [SCHEMA_VERSION_KEY, ENTITLEMENT_KEY, SETTINGS_KEY];
     const keys = await storage.getAllKeys();
     await records.removeKeys(
       keys.filter((key) => key.startsWith(KEY_PREFIX) && !excludedKeys.includes(key)),
     );
-    sessionsByKey.clear();
     // Settings go last, so that onboarding never shows while sessions remain.
     await records.removeKeys([SETTINGS_KEY]);
   }
@@ -140,13 +153,13 @@ export function createRepository(deviceStorage: KeyValueStorage): Repository {
 
   return {
     loadData: () => enqueue(loadData),
-    loadTrials: (sessionId) =>
-      enqueue(() => records.readList(getTrialsKey(sessionId), trialEventSchema)),
+    getStoredSessions,
+    loadTrials: (sessionId) => enqueue(() => loadTrials(sessionId)),
     saveSessions: (sessions, trials) => enqueueWrite(() => writeSessions(sessions, trials)),
     saveSettings: (settings) => saveRecord(SETTINGS_KEY, settings),
     saveEntitlement: (entitlement) => saveRecord(ENTITLEMENT_KEY, entitlement),
     saveActiveFocus: (activeFocus) => saveRecord(ACTIVE_FOCUS_KEY, activeFocus),
-    removeActiveFocus: () => enqueueWrite(() => records.removeKeys([ACTIVE_FOCUS_KEY])),
+    removeActiveFocus: () => enqueueWrite(() => records.removeValue(ACTIVE_FOCUS_KEY)),
     deleteUserData: () => enqueueWrite(deleteUserData),
     hasCorruptValues: records.hasCorruptValues,
     repairCorruptValues: () => enqueueWrite(records.repairCorruptValues),

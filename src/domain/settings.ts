@@ -11,6 +11,7 @@ export const settingsSchema = v.object({
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
+export type Appearance = Settings['appearance'];
 
 export const DEFAULT_SETTINGS: Settings = {
   onboarded: false,
