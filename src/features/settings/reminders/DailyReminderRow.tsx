@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Touchable } from '@/components/Touchable';
+import { DEFAULT_DAILY_REMINDER } from '@/domain/reminders';
+import { useReminderStore, useSettingsStore } from '@/state/StoresContext';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+
+import { ReminderTimeSheet } from './ReminderTimeSheet';
+import { Toggle } from './Toggle';
+import { useFormatTimeOfDay } from './useFormatTimeOfDay';
+
+export function DailyReminderRow(): ReactNode {
+  const time = useSettingsStore((state) => state.settings.dailyReminder);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const requestPermission = useReminderStore((state) => state.requestPermission);
+  const formatTimeOfDay = useFormatTimeOfDay();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function setReminderEnabled(isEnabled: boolean): void {
+    void updateSettings({ dailyReminder: isEnabled ? DEFAULT_DAILY_REMINDER : null });
+    if (isEnabled) void requestPermission();
+  }
+
+  return (
+    <>
+      <ListRow
+        title="Daily challenge"
+        leading={<Icon name="flash-outline" color="primary" />}
+        trailing={
+          <View style={styles.controls}>
+            {time !== null && (
+              <Touchable
+                aria-label={`Reminder time: ${formatTimeOfDay(time)}`}
+                onPress={() => setIsSheetOpen(true)}
+                style={styles.timeButton}
+              >
+                <Badge label={formatTimeOfDay(time)} tone="primary" />
+              </Touchable>
+            )}
+            <Toggle
+              accessibilityLabel="Daily challenge reminder"
+              isOn={time !== null}
+              onChange={setReminderEnabled}
+            />
+          </View>
+        }
+      />
+      {isSheetOpen && time !== null && (
+        <ReminderTimeSheet initialTime={time} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  timeButton: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -spacing.sm },
+});
