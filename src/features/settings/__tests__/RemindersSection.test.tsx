@@ -73,7 +73,7 @@ describe('the weekly reminder', () => {
   });
 
   it.each([
-    ['Starts after your first valid test', []],
+    ['After your first test', []],
     ['Jan 13 at 9:41 AM', [buildAssessmentSession({ daysAgo: 3 })]],
     ['Your re-test is open now', [buildAssessmentSession({ daysAgo: 9 })]],
   ])('can read "%s"', async (expected, sessions) => {

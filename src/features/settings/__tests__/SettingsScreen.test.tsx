@@ -16,10 +16,10 @@ async function selectAppearance(label) {
 
 describe('Display', () => {
   it.each([
-    ['Dark', '#EEEEF9'],
-    ['Light', '#15162E'],
-  ])('applies the appearance %s at once', async (label, expectedColor) => {
-    await launchSettings({ settings: { appearance: label === 'Dark' ? 'light' : 'dark' } });
+    ['light', 'Dark', '#EEEEF9'],
+    ['dark', 'Light', '#15162E'],
+  ])('changes the appearance from %s to %s at once', async (appearance, label, expectedColor) => {
+    await launchSettings({ settings: { appearance } });
 
     await selectAppearance(label);
 
@@ -137,7 +137,7 @@ it.each([
 });
 
 it('shows the version from the app config', async () => {
-  jest.spyOn(Constants, 'expoConfig', 'get').mockReturnValue({ version: '4.5.6' });
+  jest.replaceProperty(Constants, 'expoConfig', { version: '4.5.6' });
 
   await launchSettings();
 

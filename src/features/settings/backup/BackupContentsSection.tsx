@@ -11,17 +11,17 @@ export function BackupContentsSection(): ReactNode {
       <ListCard>
         <ListRow
           title="Every session, and your settings"
-          subtitle="Your drill levels and your light are rebuilt from them."
+          subtitle="Drill levels and your light come with them."
           leading={<Icon name="checkmark-circle-outline" color="success" />}
         />
         <ListRow
           title="The names of your focus tasks"
-          subtitle="The file isn’t encrypted, so keep it somewhere you trust."
+          subtitle="The file isn’t encrypted, so keep it private."
           leading={<Icon name="checkmark-circle-outline" color="success" />}
         />
         <ListRow
           title="Not your subscription"
-          subtitle="On a new phone, use Restore purchases in Settings."
+          subtitle="On a new phone, use Restore purchases."
           leading={<Icon name="remove-circle-outline" color="textSecondary" />}
         />
       </ListCard>

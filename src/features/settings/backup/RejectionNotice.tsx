@@ -25,7 +25,7 @@ function describeRejection(rejection: BackupRejection): { title: string; advice:
       return {
         title: 'That isn’t a Fovea backup',
         advice:
-          'Choose an unedited file whose name starts with “fovea-backup”. A CSV export can’t be restored.',
+          'Choose a file made with Create backup, not a CSV export.',
       };
     case 'newerVersion':
       return {

@@ -38,9 +38,9 @@ export function RestoreCard(): ReactNode {
 
   return (
     <OperationCard
-      icon="arrow-undo"
+      icon="duplicate"
       title="Restore"
-      description="Add the sessions from a backup to this phone. You see a summary first, and nothing is removed."
+      description="Add the sessions from a backup. Those already here stay as they are."
     >
       {fileSelection.hasFailed && (
         <Notice

@@ -20,7 +20,7 @@ function describeSchedule(
   const time = getWeeklyReminderTime(sessions, now);
   if (time) return `${formatShortDate(time)} at ${formatTime(time)}`;
   return getWeeklyGate(sessions, now).status === 'noBaseline'
-    ? 'Starts after your first valid test'
+    ? 'After your first test'
     : 'Your re-test is open now';
 }
 

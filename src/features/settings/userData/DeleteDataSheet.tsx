@@ -30,8 +30,8 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactNode
   return (
     <Sheet title="Delete all data?" icon="trash" iconColor="error" onClose={closeIfIdle}>
       <Text color="textSecondary">
-        This removes {describeDeletedData(sessionCount)} from this phone. It can’t be undone. Your
-        subscription, if you have one, stays.
+        This removes {describeDeletedData(sessionCount)} from this phone. It can’t be undone. Any
+        subscription stays.
       </Text>
       <TextField
         label={`Type ${CONFIRMATION_TEXT} to confirm`}
