@@ -29,7 +29,8 @@ const SAVE_PATHS = [
   {
     name: 'replacing a session',
     writeCount: 2,
-    save: (app) => app.getSessionState().saveSession({ ...startedDaily, status: 'completed' }, TRIALS),
+    save: (app) =>
+      app.getSessionState().saveSession({ ...startedDaily, status: 'completed' }, TRIALS),
   },
   {
     name: 'changing a setting',

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { buildAssessmentSession, buildDailySession, buildFocusSession, buildTrials } from '@test/builders';
+import {
+  buildAssessmentSession,
+  buildDailySession,
+  buildFocusSession,
+  buildTrials,
+} from '@test/builders';
 import { buildBackup, buildBackupText } from '@test/userData';
 
 import { formatBackup, parseBackup, readBackupFile } from '../backup';

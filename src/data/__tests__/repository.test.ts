@@ -81,7 +81,9 @@ describe('a write', () => {
     const repository = createRepository(storage);
     await Promise.allSettled([repository.loadData()]);
 
-    await expect(repository.saveSettings(DEFAULT_SETTINGS)).rejects.toThrow('loadData must succeed');
+    await expect(repository.saveSettings(DEFAULT_SETTINGS)).rejects.toThrow(
+      'loadData must succeed',
+    );
   });
 
   it('is preceded by the schemaVersion in an empty storage', async () => {

@@ -4,8 +4,20 @@ import { deriveCompanion } from '@/domain/companion';
 import { deriveDrillProgress, getDrillRuns } from '@/domain/practice/progress';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createThreeMonthsHistory } from '@dev/scenarios/threeMonths';
-import { buildAssessmentSession, buildDailySession, buildDrillSession, buildTrials, NOW } from '@test/builders';
-import { buildBackup, buildBackupText, getSessionIds, launchStores, relaunchStores } from '@test/userData';
+import {
+  buildAssessmentSession,
+  buildDailySession,
+  buildDrillSession,
+  buildTrials,
+  NOW,
+} from '@test/builders';
+import {
+  buildBackup,
+  buildBackupText,
+  getSessionIds,
+  launchStores,
+  relaunchStores,
+} from '@test/userData';
 
 const PRO_ENTITLEMENT = {
   pro: true,
@@ -75,7 +87,10 @@ describe('mergeBackup', () => {
     const app = await launchStores();
     const sessions = [buildDrillSession(), buildDailySession()];
 
-    const addedCounts = [await mergeBackup(app, { sessions }), await mergeBackup(app, { sessions })];
+    const addedCounts = [
+      await mergeBackup(app, { sessions }),
+      await mergeBackup(app, { sessions }),
+    ];
 
     expect(addedCounts).toEqual([2, 0]);
   });

@@ -1,10 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import Constants from 'expo-constants';
 
 import { launchApp, pressButton, pressControl, restartApp } from '@test/app';
 import { buildFocusSession } from '@test/builders';
 import { advanceTime } from '@test/clock';
 import { setReduceMotion } from '@test/device';
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { version: '4.5.6' } },
+}));
 
 const launchSettings = (options = {}) => launchApp({ url: '/settings', ...options });
 
@@ -137,8 +142,6 @@ it.each([
 });
 
 it('shows the version from the app config', async () => {
-  jest.replaceProperty(Constants, 'expoConfig', { version: '4.5.6' });
-
   await launchSettings();
 
   expect(screen.getByText('4.5.6')).toBeOnTheScreen();

@@ -24,8 +24,7 @@ function describeRejection(rejection: BackupRejection): { title: string; advice:
     case 'foreign':
       return {
         title: 'That isn’t a Fovea backup',
-        advice:
-          'Choose a file made with Create backup, not a CSV export.',
+        advice: 'Choose a file made with Create backup, not a CSV export.',
       };
     case 'newerVersion':
       return {
