@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, pressButton } from '@test/app';
+import { buildAssessmentSession } from '@test/builders';
+import { suspendApp } from '@test/device';
+
+const DAY_MS = 86_400_000;
+
+function launchAfterRetest(daysAgo: number, url = '/') {
+  return launchApp({ url, sessions: [buildAssessmentSession({ kind: 'weekly', daysAgo })] });
+}
+
+it.each([
+  [0, 'Opens in 7 days'],
+  [3, 'Opens in 4 days'],
+  [6, 'Opens in 1 day'],
+  [7, 'Open now · 5 min'],
+  [9, 'Open now · 5 min'],
+])('%i days after the last re-test, the weekly card reads "%s"', async (daysAgo, expected) => {
+  await launchAfterRetest(daysAgo);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('opens without a restart when the app returns on day 9', async () => {
+  const app = await launchAfterRetest(3);
+  await suspendApp(6 * DAY_MS);
+
+  await pressButton('Start weekly re-test');
+
+  expect(app.getPathname()).toBe('/assessment');
+});
