@@ -25,6 +25,7 @@ const SCENARIOS: Record<string, Scenario> = {
   'first-result': { createSeedData: createFirstResultHistory },
   'retest-open': { createSeedData: createRetestOpenHistory },
   'three-months': { createSeedData: createThreeMonthsHistory },
+  'thousand-sessions': { createSeedData: (now) => generateHistory(1000, now), isInMemory: true },
   'ten-thousand-sessions': {
     createSeedData: (now) => generateHistory(10_000, now),
     isInMemory: true,
