@@ -31,7 +31,7 @@ test('history-all-kinds', async ({ page }) => {
 test('history-assessments', async ({ page }) => {
   await openApp(page, '/history?scenario=three-months');
   await selectOption(page, 'Tests');
-  await page.getByRole('radiogroup').evaluate((node) => node.scrollIntoView());
+  await page.getByRole('radio', { name: 'All' }).evaluate((node) => node.scrollIntoView());
   await captureScreen(page, 'history-invalid-rows');
 
   await page.mouse.wheel(0, 10_000);

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Companion } from '@/components/companion/Companion';
 import { Text } from '@/components/Text';
@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useCompanionProgress } from '@/hooks/useCompanionProgress';
 
 /** The share of `size`, on each side, that holds only the halo and may overlap its neighbours. */
-const HALO_INSET_RATIO = 0.17;
+const HALO_INSET_RATIO = 0.13;
 
 interface CompanionButtonProps {
   size: number;
@@ -32,7 +32,7 @@ export function CompanionButton({
       onPress={() => router.navigate('/companion')}
       style={style}
     >
-      <View style={{ margin: -size * HALO_INSET_RATIO, pointerEvents: 'none' }}>
+      <View style={[styles.artwork, { margin: -size * HALO_INSET_RATIO }]}>
         <Companion
           size={size}
           clarity={clarity}
@@ -51,3 +51,7 @@ export function CompanionButton({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  artwork: { flexGrow: 1, justifyContent: 'center', pointerEvents: 'none' },
+});

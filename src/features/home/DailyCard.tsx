@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ChallengeGrid } from '@/components/challenge/ChallengeGrid';
@@ -12,17 +12,16 @@ import { Touchable } from '@/components/Touchable';
 import { CELL_COUNT } from '@/domain/challenge/records';
 import type { SessionOfKind } from '@/domain/session';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme/tokens';
 
 import { ActionCard } from './ActionCard';
 
 const TITLE = 'Daily challenge';
-/** In a narrower window, a grid of full-size cells does not fit beside the score. */
-const FULL_GRID_WINDOW_WIDTH = 385;
 
 /** Offers today's challenge, or shows the grid of today's `session`. */
 export function DailyCard({ session }: { session: SessionOfKind<'daily'> | undefined }): ReactNode {
-  const { width } = useWindowDimensions();
+  const cellSize = useIsNarrowWindow() ? 10 : 14;
   const isLargeText = useIsLargeText();
   const iconTile = <IconTile icon="flash" color="consistency" />;
 
@@ -51,11 +50,7 @@ export function DailyCard({ session }: { session: SessionOfKind<'daily'> | undef
         {iconTile}
         <View style={styles.content}>
           <Text variant="label">{TITLE}</Text>
-          <ChallengeGrid
-            grid={grid}
-            cellSize={width >= FULL_GRID_WINDOW_WIDTH ? 15 : 10}
-            columnCount={CELL_COUNT}
-          />
+          <ChallengeGrid grid={grid} cellSize={cellSize} columnCount={CELL_COUNT} />
           {isAbandoned && (
             <Text variant="caption" color="textSecondary">
               Left early

@@ -11,9 +11,9 @@ import { CompanionButton } from './CompanionButton';
 import { IndexSummary } from './IndexSummary';
 
 /** The part of the window's width that the companion leaves to the summary. */
-const SUMMARY_WIDTH = 175;
-const MIN_COMPANION_SIZE = 145;
-const MAX_COMPANION_SIZE = 215;
+const SUMMARY_WIDTH = 188;
+const MIN_COMPANION_SIZE = 132;
+const MAX_COMPANION_SIZE = 192;
 
 interface IndexHeroProps {
   assessment: AssessmentSession;
@@ -41,11 +41,6 @@ export function IndexHero({ assessment, reactionCount }: IndexHeroProps): ReactN
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   stack: { gap: spacing.lg },
-  companionBeside: {
-    flexGrow: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    paddingTop: spacing.xs,
-  },
-  companionBelow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  companionBeside: { flexGrow: 1, alignItems: 'flex-end' },
+  companionBelow: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -57,7 +57,7 @@ export function NoIndexHero({ invalidAssessment, reactionCount }: NoIndexHeroPro
 }
 
 const styles = StyleSheet.create({
-  companion: { alignSelf: 'center', marginTop: spacing.md, marginBottom: spacing.lg },
+  companion: { alignSelf: 'center', marginTop: spacing.xs, marginBottom: spacing.md },
   body: { marginTop: spacing.xs, paddingHorizontal: spacing.md },
   actions: { marginTop: spacing.lg, gap: spacing.sm },
 });

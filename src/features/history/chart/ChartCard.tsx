@@ -9,6 +9,7 @@ import { getItemAt } from '@/core/array';
 import type { AssessmentSession } from '@/domain/session';
 import { useDateFormatter } from '@/hooks/DateFormatterProvider';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { isInCurrentYear } from '../currentYear';
@@ -36,6 +37,7 @@ export function ChartCard({ assessments, now }: ChartCardProps): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState(lastIndex);
   const { formatShortDate, formatDateWithYear } = useDateFormatter();
   const isLargeText = useIsLargeText();
+  const isReadoutStacked = useIsNarrowWindow() && !isLargeText;
 
   function formatDateAt(index: number): string {
     const { startedAt } = getItemAt(assessments, index);
@@ -56,7 +58,7 @@ export function ChartCard({ assessments, now }: ChartCardProps): ReactNode {
         <Touchable
           aria-label={`Open result: ${selectionText}`}
           onPress={() => openSession(id)}
-          style={styles.readout}
+          style={[styles.readout, isReadoutStacked ? styles.readoutColumn : styles.readoutRow]}
         >
           <Text variant="caption" color="textSecondary">
             {selectedDate}
@@ -87,11 +89,12 @@ export function ChartCard({ assessments, now }: ChartCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingTop: 6 },
   headerRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  readout: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+  readout: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  readoutRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  readoutColumn: {
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    paddingTop: spacing.xs,
   },
   footnote: { marginTop: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { openSession } from '@/components/navigation';
 import { Text } from '@/components/Text';
 import { isAssessmentSession } from '@/domain/assessment/comparison';
 import { useDateFormatter } from '@/hooks/DateFormatterProvider';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 
@@ -17,6 +18,7 @@ import { summarizeSession } from './sessionSummary';
 
 export function SessionRow({ item }: { item: SessionItem }): ReactNode {
   const { session, isFirstOfGroup, isLastOfGroup } = item;
+  const isNarrowWindow = useIsNarrowWindow();
   const { formatTime } = useDateFormatter();
   const { icon, iconColor, title, subtitle, value } = summarizeSession(
     session,
@@ -37,7 +39,10 @@ export function SessionRow({ item }: { item: SessionItem }): ReactNode {
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
         onPress={() => openSession(session.id)}
         trailing={
-          <View testID="session-value" style={styles.trailing}>
+          <View
+            testID="session-value"
+            style={isNarrowWindow ? styles.trailingColumn : styles.trailingRow}
+          >
             {isV1 && <Badge label="v1" />}
             {isInvalid && <Badge label="Invalid" tone="warning" />}
             <Text variant="button" color={textColor} style={styles.value}>
@@ -51,6 +56,7 @@ export function SessionRow({ item }: { item: SessionItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  trailingColumn: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  trailingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { fontFamily: fontFamilies.extraBold },
 });
