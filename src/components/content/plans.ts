@@ -1,0 +1,13 @@
+import type { ProductId } from '@/domain/entitlement';
+
+interface PlanContent {
+  name: string;
+  billingNote: string;
+  /** Follows a price: "$4.99 a month". */
+  priceSuffix: string;
+}
+
+export const PLAN_CONTENT: Record<ProductId, PlanContent> = {
+  fovea_pro_annual: { name: 'Annual', billingNote: 'Billed once a year', priceSuffix: 'a year' },
+  fovea_pro_monthly: { name: 'Monthly', billingNote: 'Billed every month', priceSuffix: 'a month' },
+};
