@@ -4,11 +4,26 @@ import { playInterference } from './interference';
 import { playSignalWatch } from './signalWatch';
 import { playTracking } from './tracking';
 
-/** Plays the whole assessment from its instructions. A task without a strategy is played perfectly. */
-export async function playAssessment({ signal, interference, tracking } = {}) {
-  await pressButton('Begin test');
+/** Scores 100, 0, 98, 94 and 33 in the five categories. */
+export const INDEX_65_STRATEGY = {
+  signal: () => 400,
+  interference: ({ isCongruent, direction }) => ({
+    pad: direction,
+    responseMs: isCongruent ? 500 : 524,
+  }),
+  tracking: ({ targets, distractors }) => [targets[0], distractors[0], distractors[1]],
+};
+
+/** Plays from the first intro card to the result. A task without a strategy is played perfectly. */
+export async function playAssessmentTasks({ signal, interference, tracking } = {}) {
   await playSignalWatch(signal);
   await playInterference(interference);
   await playTracking(tracking);
   await advanceTime(0);
+}
+
+/** Plays from the instructions to the result. */
+export async function playAssessment(strategy = {}) {
+  await pressButton('Begin test');
+  await playAssessmentTasks(strategy);
 }

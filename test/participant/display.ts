@@ -56,6 +56,12 @@ export async function waitForTaskStart() {
   await waitUntil(() => !isMounted(countdown));
 }
 
+/** Lets the running task play to its end without further input. */
+export async function waitForTaskEnd() {
+  const [surface] = getViews('touch-surface');
+  await waitUntil(() => !isMounted(surface));
+}
+
 /** Waits for the next of `views` to appear. Returns undefined when the task ends first. */
 export async function waitForStimulus(views) {
   await waitUntil(() => !views.some(isShown));

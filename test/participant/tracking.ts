@@ -1,6 +1,7 @@
 import { setImmediate as waitForImmediates } from 'node:timers/promises';
 
 import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
@@ -15,7 +16,8 @@ export async function tapDot(dot) {
   await runFrames(400);
   // Gesture Handler applies new callbacks in a setImmediate that the fake clock does not control.
   await waitForImmediates();
-  act(() => fireGestureHandler(getByGestureTestId('tracking-pick'), [getDotCenter(dot)]));
+  const tapEvent = { state: State.ACTIVE, ...getDotCenter(dot) };
+  act(() => fireGestureHandler(getByGestureTestId('tracking-pick'), [tapEvent]));
 }
 
 /** Notes the marked dots during the cue and follows them until picking starts. */
