@@ -7,8 +7,8 @@ export interface EncoderSettings {
   cutoffHz: number;
 }
 
-/** Encoded before and after the loop, then discarded with the encoder's priming and padding. */
-const MARGIN_PACKET_COUNT = 128;
+/** Encoded after the last period and discarded, together with the encoder's padding. */
+const TRAILING_PACKET_COUNT = 8;
 /** AAC packets overlap, so a decoder needs those before the first audible one. */
 const PRE_ROLL_PACKET_COUNT = 2;
 
@@ -24,8 +24,12 @@ function splitAdtsPackets(stream: Buffer): Buffer[] {
   return packets;
 }
 
+/**
+ * Encodes two periods and returns the second. The encoder's rate control takes about 30 s to settle,
+ * so the first period starts with less treble than it ends with.
+ */
 function encodePeriod(signal: StereoSignal, { bitrateKbps, cutoffHz }: EncoderSettings): Buffer[] {
-  const sampleCount = (LOOP_PACKET_COUNT + 2 * MARGIN_PACKET_COUNT) * SAMPLES_PER_AAC_PACKET;
+  const sampleCount = (2 * LOOP_PACKET_COUNT + TRAILING_PACKET_COUNT) * SAMPLES_PER_AAC_PACKET;
   const { stdout } = runFfmpeg(
     [
       ...[...PCM_FORMAT_ARGUMENTS, '-i', '-'],
@@ -34,10 +38,7 @@ function encodePeriod(signal: StereoSignal, { bitrateKbps, cutoffHz }: EncoderSe
     ],
     interleaveChannels(signal, sampleCount),
   );
-  return splitAdtsPackets(stdout).slice(
-    MARGIN_PACKET_COUNT,
-    MARGIN_PACKET_COUNT + LOOP_PACKET_COUNT,
-  );
+  return splitAdtsPackets(stdout).slice(LOOP_PACKET_COUNT, 2 * LOOP_PACKET_COUNT);
 }
 
 /**

@@ -7,7 +7,7 @@ import type { AmbienceSound } from '@/services/ambiencePlayer/ambiencePlayer';
 import { encodeLoop, type EncoderSettings } from './encodeLoop';
 import { decodeFile, measureLoudness } from './ffmpeg';
 import { LOOP_SAMPLE_COUNT, SAMPLE_RATE_HZ } from './format';
-import { measureLoopClickDb, measureLoopLevelDb } from './loopPoint';
+import { measureLoopClickDb, measureLoopLevelDb, measureLoopTrebleStepDb } from './loopPoint';
 import { applyGain, convertDbToGain, mapChannels, type StereoSignal } from './signal';
 import { synthesizeBrownNoise } from './sounds/brownNoise';
 import { synthesizeDeepField } from './sounds/deepField';
@@ -29,6 +29,7 @@ const LOUDNESS_TOLERANCE_LU = 1;
 const MAX_TRUE_PEAK_DB = -1;
 const MAX_LOOP_CLICK_DB = 9;
 const MIN_LOOP_LEVEL_DB = -2;
+const MAX_TREBLE_STEP_DB = 1;
 
 function generateFile(definition: SoundDefinition, outputPath: string): void {
   const signal = definition.synthesize(createRandom(definition.seed));
@@ -44,6 +45,7 @@ function verifyFile(path: string): void {
   const { integratedLufs, rangeLu, truePeakDb } = measureLoudness(signal);
   const loopClickDb = Math.max(...signal.map(measureLoopClickDb));
   const loopLevelDb = Math.min(...signal.map(measureLoopLevelDb));
+  const trebleStepDb = Math.max(...signal.map(measureLoopTrebleStepDb).map(Math.abs));
 
   console.log(path, {
     byteCount: statSync(path).size,
@@ -53,6 +55,7 @@ function verifyFile(path: string): void {
     truePeakDb,
     loopClickDb,
     loopLevelDb,
+    trebleStepDb,
   });
 
   assert(sampleCount === LOOP_SAMPLE_COUNT, `sampleCount must be ${LOOP_SAMPLE_COUNT}`);
@@ -63,6 +66,7 @@ function verifyFile(path: string): void {
   assert(truePeakDb <= MAX_TRUE_PEAK_DB, `truePeakDb must be at most ${MAX_TRUE_PEAK_DB}`);
   assert(loopClickDb <= MAX_LOOP_CLICK_DB, `loopClickDb must be at most ${MAX_LOOP_CLICK_DB}`);
   assert(loopLevelDb >= MIN_LOOP_LEVEL_DB, `loopLevelDb must be at least ${MIN_LOOP_LEVEL_DB}`);
+  assert(trebleStepDb <= MAX_TREBLE_STEP_DB, `trebleStepDb must be at most ${MAX_TREBLE_STEP_DB}`);
 }
 
 for (const [sound, definition] of Object.entries(SOUND_DEFINITIONS)) {

@@ -1,11 +1,19 @@
+import { SAMPLE_RATE_HZ } from './format';
 import { getRms, getSample, type Signal } from './signal';
 
 /** 64 ms, short enough that one silent AAC packet lowers the level by 3 dB. */
 const LEVEL_WINDOW_SAMPLE_COUNT = 2048;
 /** 1 s. */
-const REFERENCE_WINDOW_SAMPLE_COUNT = 32_000;
+const REFERENCE_WINDOW_SAMPLE_COUNT = SAMPLE_RATE_HZ;
 /** Covers every second difference that includes samples from both ends of the signal. */
 const CLICK_WINDOW_SAMPLE_COUNT = 2;
+
+/** Emphasises high frequencies by 12 dB per octave. */
+function getSecondDifference(signal: Signal): Signal {
+  return signal.map(
+    (sample, index) => getSample(signal, index - 1) - 2 * sample + getSample(signal, index + 1),
+  );
+}
 
 /** Returns the RMS of `sampleCount` samples centred on the loop point. */
 function getLoopPointRms(signal: Signal, sampleCount: number): number {
@@ -29,8 +37,13 @@ export function measureLoopLevelDb(signal: Signal): number {
  * below 0 dB for a continuous waveform, and far above for a click.
  */
 export function measureLoopClickDb(signal: Signal): number {
-  const secondDifference = signal.map(
-    (sample, index) => getSample(signal, index - 1) - 2 * sample + getSample(signal, index + 1),
-  );
-  return getRelativeLevelDb(secondDifference, CLICK_WINDOW_SAMPLE_COUNT);
+  return getRelativeLevelDb(getSecondDifference(signal), CLICK_WINDOW_SAMPLE_COUNT);
+}
+
+/** Returns the treble level in the second after the loop point relative to the second before. */
+export function measureLoopTrebleStepDb(signal: Signal): number {
+  const treble = getSecondDifference(signal);
+  const rmsAfter = getRms(treble.subarray(0, REFERENCE_WINDOW_SAMPLE_COUNT));
+  const rmsBefore = getRms(treble.subarray(-REFERENCE_WINDOW_SAMPLE_COUNT));
+  return 20 * Math.log10(rmsAfter / rmsBefore);
 }

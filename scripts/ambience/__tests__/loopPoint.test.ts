@@ -1,4 +1,4 @@
-import { measureLoopClickDb, measureLoopLevelDb } from '../loopPoint';
+import { measureLoopClickDb, measureLoopLevelDb, measureLoopTrebleStepDb } from '../loopPoint';
 
 const SAMPLE_COUNT = 32_000;
 
@@ -25,5 +25,13 @@ describe('measureLoopLevelDb', () => {
 
   it('is -2.9 dB when one packet of silent priming remains', () => {
     expect(measureLoopLevelDb(createTone(250).fill(0, 0, 1024))).toBeCloseTo(-2.9, 1);
+  });
+});
+
+describe('measureLoopTrebleStepDb', () => {
+  it('is -6 dB when a high tone starts at half its final amplitude', () => {
+    const tone = createTone(8000);
+    const signal = Float32Array.from([...tone.map((sample) => sample / 2), ...tone]);
+    expect(measureLoopTrebleStepDb(signal)).toBeCloseTo(-6, 1);
   });
 });

@@ -101,8 +101,8 @@ export function synthesizeRain(random: Random): StereoSignal {
 
   return mapChannels(createDrops(random), (drops) => {
     const noise = mixSignals([
-      normalizeRms(applyBandPass(createWhiteNoise(random), 400, 2400), -36),
-      normalizeRms(applyBandPass(createWhiteNoise(random), 70, 450), -38),
+      normalizeRms(applyBandPass(createWhiteNoise(random), 400, 2400), -39),
+      normalizeRms(applyBandPass(createWhiteNoise(random), 70, 450), -40),
     ]);
     return mixSignals([
       applyLowPass(drops, DROP_CUTOFF_HZ),
