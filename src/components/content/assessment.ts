@@ -24,7 +24,7 @@ export const INVALID_REASON_TITLES: Record<InvalidReason, string> = {
 
 export const INVALID_REASON_RULES: Record<InvalidReason, string> = {
   no_responses: `Nothing was tapped in more than ${formatPercent(MAX_NO_RESPONSE_RATE)} of the trials that needed an answer.`,
-  anticipatory_responses: `More than ${formatPercent(MAX_ANTICIPATORY_RATE)} of taps came in under ${MIN_REACTION_TIME_MS} ms, too soon to be a reaction.`,
+  anticipatory_responses: `More than ${formatPercent(MAX_ANTICIPATORY_RATE)} of taps came in under ${MIN_REACTION_TIME_MS}\u00A0ms, too soon to be a reaction.`,
   pause_limit_exceeded: `Pauses added up to more than ${MAX_PAUSED_MS / SECOND_MS} seconds.`,
   same_position: `More than ${formatPercent(MAX_SAME_POSITION_RATE)} of taps landed in one spot, though the arrows need both sides.`,
 };

@@ -19,9 +19,9 @@ export const CATEGORY_CONTENT: Record<Category, CategoryContent> = {
     name: 'Sustained Attention',
     summary: 'Catching signals from start to finish.',
     explanation:
-      'How many closed rings you caught, and whether you were still catching them at the end.',
+      'How many closed rings you caught, and whether you kept it up to the end.',
     formula:
-      'Share caught in the last third ÷ share caught in the first third × share caught overall × 100',
+      'Share caught in the last third\n÷ share caught in the first third\n× share caught overall × 100',
     icon: 'eye-outline',
   },
   responseControl: {
@@ -36,9 +36,9 @@ export const CATEGORY_CONTENT: Record<Category, CategoryContent> = {
     name: 'Consistency',
     summary: 'How even your reaction times were.',
     explanation: 'How even your reaction times were. Steady counts here, not fast.',
-    formula: `100 − (spread ÷ average reaction time) × ${POINTS_PER_UNIT_VARIATION}`,
+    formula: `100 − (spread ÷ average time) × ${POINTS_PER_UNIT_VARIATION}`,
     definition:
-      'Spread is the standard deviation of your correct taps. Signal Watch and Interference are measured apart, then averaged.',
+      'Spread is the standard deviation of your correct reaction times. Signal Watch and Interference are measured separately, then averaged.',
     icon: 'pulse',
   },
   distractor: {
@@ -46,7 +46,7 @@ export const CATEGORY_CONTENT: Record<Category, CategoryContent> = {
     summary: 'Ignoring arrows that point the wrong way.',
     explanation:
       'How little the outer arrows slowed you down when they pointed the other way, and how often you answered correctly.',
-    formula: `(100 − slowdown in ms ÷ ${COST_MS_PER_POINT}) × share of correct answers`,
+    formula: `(100 − slowdown in ms ÷ ${COST_MS_PER_POINT})\n× share of correct answers`,
     definition:
       'The slowdown compares your typical, or median, correct answers, so one stray tap barely moves it.',
     icon: 'swap-horizontal',
@@ -55,7 +55,7 @@ export const CATEGORY_CONTENT: Record<Category, CategoryContent> = {
     name: 'Object Tracking',
     summary: 'Following several moving shapes at once.',
     explanation:
-      'How many of the marked dots you could still pick out after they had moved among the others.',
+      'How many of the marked dots you could still pick out once they had stopped moving.',
     formula: 'Share of marked dots found × 100',
     icon: 'locate',
   },

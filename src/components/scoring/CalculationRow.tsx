@@ -6,6 +6,7 @@ import { spacing } from '@/theme/tokens';
 
 import { Text } from '../Text';
 import type { CalculationStep } from './calculation';
+import { Expression } from './Expression';
 
 interface CalculationRowProps {
   step: CalculationStep;
@@ -25,9 +26,9 @@ export function CalculationRow({ step, resultColor }: CalculationRowProps): Reac
           color={resultColor ? 'text' : 'textSecondary'}
           style={styles.label}
         >
-          {label}
+          <Expression text={label} />
         </Text>
-        {expression !== undefined && <Text variant="caption">{expression}</Text>}
+        {expression !== undefined && <Text style={styles.expression}><Expression text={expression} /></Text>}
       </View>
       <Text
         variant={resultColor ? 'subtitle' : 'label'}
@@ -45,5 +46,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   description: { flex: 1 },
   label: { fontSize: 15, lineHeight: 21 },
+  expression: { fontSize: 14, lineHeight: 21 },
   value: { maxWidth: '45%' },
 });

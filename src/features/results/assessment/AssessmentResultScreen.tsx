@@ -12,7 +12,6 @@ import { CategoryRow } from './CategoryRow';
 import { IndexHero } from './IndexHero';
 import { InvalidIndexCard } from './InvalidIndexCard';
 import { InvalidReasonNotices } from './InvalidReasonNotices';
-import { MethodologyLink } from './MethodologyLink';
 import { ResultActions } from './ResultActions';
 import { ResultHeader } from './ResultHeader';
 
@@ -52,7 +51,6 @@ export function AssessmentResultScreen({ session }: { session: AssessmentSession
           message="Valid results tagged v1 compare directly with newer ones."
         />
       )}
-      <MethodologyLink />
     </Screen>
   );
 }

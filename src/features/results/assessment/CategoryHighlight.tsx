@@ -28,5 +28,5 @@ export function CategoryHighlight({ title, category }: CategoryHighlightProps): 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: 11 },
   title: { fontSize: 11, letterSpacing: 0.7 },
-  name: { fontSize: 14 },
+  name: { marginTop: 2, fontSize: 14, lineHeight: 19 },
 });

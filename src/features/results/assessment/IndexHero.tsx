@@ -22,7 +22,7 @@ function describeComparison(result: AssessmentResult, previousDate: string | und
     return `${previousText}. Changes under ${MIN_MEANINGFUL_DELTA} points count as the same.`;
   }
   const datedText = previousDate ? `${previousText}, on ${previousDate}.` : `${previousText}.`;
-  return familiarityFlag ? datedText : `${datedText} One change can be chance.`;
+  return familiarityFlag ? datedText : `${datedText} Scores vary from week to week.`;
 }
 
 /** The index of a valid result, and how it compares with the previous one. */

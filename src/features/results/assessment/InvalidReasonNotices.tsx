@@ -20,7 +20,7 @@ function describeReason(reason: InvalidReason, trials: readonly TrialEvent[]): s
     return `Nothing was tapped in ${formatPercent(getNoResponseRate(trials))} of the trials that needed an answer.`;
   }
   if (trials.length > 0 && reason === 'anticipatory_responses') {
-    return `${formatPercent(getAnticipatoryRate(trials))} of taps came in under ${MIN_REACTION_TIME_MS} ms, too soon to be a reaction.`;
+    return `${formatPercent(getAnticipatoryRate(trials))} of taps came in under ${MIN_REACTION_TIME_MS}\u00A0ms, too soon to be a reaction.`;
   }
   return INVALID_REASON_RULES[reason];
 }

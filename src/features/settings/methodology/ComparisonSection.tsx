@@ -40,7 +40,7 @@ export function ComparisonSection(): ReactNode {
         <ListRow
           leading={<IconTile icon="phone-portrait-outline" color="responseControl" />}
           title="Compare on one phone"
-          subtitle="Every screen adds its own delay to a tap, so reaction times only compare on the same phone."
+          subtitle="Every screen adds its own small delay to a tap, so reaction times can only be compared on the same phone."
         />
         <ListRow
           leading={<IconTile icon="time-outline" color="tracking" />}

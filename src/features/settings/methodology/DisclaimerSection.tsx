@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
 
 const DISCLAIMERS = [
-  { title: 'Not an age', subtitle: 'It describes five minutes on one day, nothing more.' },
+  { title: 'Not an age', subtitle: 'It describes five minutes on one day.' },
   {
     title: 'Not a percentile or a ranking',
     subtitle: 'You’re never compared with other people or a population.',

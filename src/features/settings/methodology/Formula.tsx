@@ -5,6 +5,7 @@ import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import type { CalculationStep } from '@/components/scoring/calculation';
 import { CalculationTable } from '@/components/scoring/CalculationTable';
+import { Expression } from '@/components/scoring/Expression';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTheme } from '@/theme/ThemeContext';
@@ -34,7 +35,7 @@ export function Formula({
     <View style={styles.container}>
       <View style={[styles.formula, { backgroundColor: applyOpacity(colors[color], 0.1) }]}>
         <Text variant="label" style={styles.formulaText}>
-          {formula}
+          <Expression text={formula} />
         </Text>
       </View>
       <Touchable

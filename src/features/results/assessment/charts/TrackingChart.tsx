@@ -5,6 +5,7 @@ import { chunk } from 'simple-statistics';
 import { formatProportion } from '@/components/scoring/explainScore';
 import { Text } from '@/components/Text';
 import { filterByTask, getAccuracy } from '@/domain/assessment/measures';
+import { ASSESSMENT_PARAMETERS } from '@/domain/assessment/parameters';
 import type { TrialEvent } from '@/domain/trial';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
@@ -13,7 +14,7 @@ import type { CategoryChartProps } from './chartProps';
 import { ChartSection, type LegendItem } from './ChartSection';
 import { Marker } from './Marker';
 
-const PICKS_PER_ROUND = 3;
+const PICKS_PER_ROUND = ASSESSMENT_PARAMETERS.tracking.targetCount;
 
 /** One column for each round, with a marker for each pick. */
 export function TrackingChart({ trials, color }: CategoryChartProps): ReactNode {
