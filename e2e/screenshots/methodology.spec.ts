@@ -1,6 +1,7 @@
 import { captureScreen, openApp, pressButton, test } from '../fixtures';
 
 const HEADINGS = {
+  tasks: 'The three tasks',
   scores: 'The five scores',
   consistency: 'Consistency',
   index: 'Object Tracking',

@@ -18,8 +18,7 @@ export const CATEGORY_CONTENT: Record<Category, CategoryContent> = {
   sustained: {
     name: 'Sustained Attention',
     summary: 'Catching signals from start to finish.',
-    explanation:
-      'How many closed rings you caught, and whether you kept it up to the end.',
+    explanation: 'How many closed rings you caught, and whether you kept it up to the end.',
     formula:
       'Share caught in the last third\n÷ share caught in the first third\n× share caught overall × 100',
     icon: 'eye-outline',

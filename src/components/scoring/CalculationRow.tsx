@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorName } from '@/theme/themes';
 import { spacing } from '@/theme/tokens';
 
@@ -15,12 +16,17 @@ interface CalculationRowProps {
 }
 
 export function CalculationRow({ step, resultColor }: CalculationRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const { label, expression, value } = step;
   const equation = expression === undefined ? value : `${expression} = ${value}`;
 
   return (
-    <View accessible aria-label={`${label}: ${equation}`} style={styles.row}>
-      <View style={styles.description}>
+    <View
+      accessible
+      aria-label={`${label}: ${equation}`}
+      style={[styles.step, !isLargeText && styles.row]}
+    >
+      <View style={!isLargeText && styles.description}>
         <Text
           variant={resultColor ? 'label' : 'body'}
           color={resultColor ? 'text' : 'textSecondary'}
@@ -28,14 +34,13 @@ export function CalculationRow({ step, resultColor }: CalculationRowProps): Reac
         >
           <Expression text={label} />
         </Text>
-        {expression !== undefined && <Text style={styles.expression}><Expression text={expression} /></Text>}
+        {expression !== undefined && (
+          <Text style={styles.expression}>
+            <Expression text={expression} />
+          </Text>
+        )}
       </View>
-      <Text
-        variant={resultColor ? 'subtitle' : 'label'}
-        color={resultColor}
-        align="right"
-        style={styles.value}
-      >
+      <Text variant={resultColor ? 'subtitle' : 'label'} color={resultColor} align="right">
         {value}
       </Text>
     </View>
@@ -43,9 +48,9 @@ export function CalculationRow({ step, resultColor }: CalculationRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  step: { paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   description: { flex: 1 },
   label: { fontSize: 15, lineHeight: 21 },
   expression: { fontSize: 14, lineHeight: 21 },
-  value: { maxWidth: '45%' },
 });

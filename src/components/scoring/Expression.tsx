@@ -15,5 +15,5 @@ export function Expression({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  operator: { fontFamily: fontFamilies.medium, fontSize: 19 },
+  operator: { fontFamily: fontFamilies.medium, fontSize: 18 },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { filterByStimulus, measureDistractor } from '@/domain/assessment/measures';
 import { getCorrectResponseTimes } from '@/domain/trial';
+import { ArrowRow } from '@/runner/tasks/interference/ArrowRow';
 
 import type { CategoryChartProps } from './chartProps';
 import { ChartSection } from './ChartSection';
@@ -12,10 +12,6 @@ import { ResponseTimePlot } from './ResponseTimePlot';
 import { ScatterPanel } from './ScatterPanel';
 import { createTimeAxis } from './timeAxis';
 import { TooFewResponsesNotice } from './TooFewResponsesNotice';
-
-function getArrowIcons(flanker: IconName): IconName[] {
-  return [flanker, flanker, 'arrow-forward', flanker, flanker];
-}
 
 /** Correct reaction times of congruent and incongruent trials, side by side on one axis. */
 export function DistractorChart({ trials, color }: CategoryChartProps): ReactNode {
@@ -27,20 +23,12 @@ export function DistractorChart({ trials, color }: CategoryChartProps): ReactNod
   }
 
   const conditions = [
-    {
-      title: 'Arrows agree',
-      icons: getArrowIcons('arrow-forward'),
-      medianMs: congruentMedianMs,
-      responseTimesMs: getCorrectResponseTimes(filterByStimulus(trials, 'congruent')),
-    },
-    {
-      title: 'Arrows clash',
-      icons: getArrowIcons('arrow-back'),
-      medianMs: incongruentMedianMs,
-      responseTimesMs: getCorrectResponseTimes(filterByStimulus(trials, 'incongruent')),
-    },
-  ];
-  const axis = createTimeAxis(conditions.flatMap(({ responseTimesMs }) => responseTimesMs));
+    { stimulusType: 'congruent', title: 'Arrows agree', medianMs: congruentMedianMs },
+    { stimulusType: 'incongruent', title: 'Arrows clash', medianMs: incongruentMedianMs },
+  ] as const;
+  const getTimesMs = (stimulusType: string): number[] =>
+    getCorrectResponseTimes(filterByStimulus(trials, stimulusType));
+  const axis = createTimeAxis(conditions.flatMap(({ stimulusType }) => getTimesMs(stimulusType)));
 
   return (
     <ChartSection
@@ -55,19 +43,17 @@ export function DistractorChart({ trials, color }: CategoryChartProps): ReactNod
       ]}
     >
       <ResponseTimePlot axis={axis}>
-        {conditions.map(({ title, icons, medianMs, responseTimesMs }) => (
+        {conditions.map(({ stimulusType, title, medianMs }) => (
           <ScatterPanel
             key={title}
             axis={axis}
-            responseTimesMs={responseTimesMs}
+            responseTimesMs={getTimesMs(stimulusType)}
             centerMs={medianMs}
             bandMs={[congruentMedianMs, incongruentMedianMs]}
             color={color}
           >
             <View style={styles.arrows}>
-              {icons.map((icon, index) => (
-                <Icon key={index} name={icon} size={14} />
-              ))}
+              <ArrowRow stimulusType={stimulusType} direction="right" width={80} />
             </View>
             <Text variant="caption" color="textSecondary" align="center">
               {title}
