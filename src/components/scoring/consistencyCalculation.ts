@@ -7,7 +7,6 @@ import {
 } from '@/domain/assessment/measures';
 import type { TrialEvent } from '@/domain/trial';
 
-import { DRILL_CONTENT } from '../content/drills';
 import {
   createScoreSteps,
   findDecimalCount,
@@ -16,6 +15,7 @@ import {
   UNMEASURED_SCORE_STEP,
   type CalculationStep,
 } from './calculation';
+import { DRILL_CONTENT } from '../content/drills';
 
 /** At this precision of the variation, times are whole milliseconds. */
 const MIN_DECIMAL_COUNT = 2;
