@@ -5,6 +5,7 @@ import type {
   NotificationText,
   Notifier,
 } from '@/services/notifier/notifier';
+import { createPressEmitter } from '@/services/notifier/pressEmitter';
 
 interface ScheduledNotification {
   time: Date;
@@ -22,14 +23,14 @@ export interface FakeNotifier extends Notifier {
 }
 
 export function createFakeNotifier(): FakeNotifier {
-  const listeners = new Set<(id: NotificationId) => void>();
+  const { emitPress, addPressListener } = createPressEmitter();
 
   const notifier: FakeNotifier = {
     scheduled: new Map(),
     permission: 'undetermined',
     promptResult: 'granted',
     shouldFail: false,
-    pressNotification: (id) => listeners.forEach((listener) => listener(id)),
+    pressNotification: emitPress,
     async schedule(id, time, repeat, text) {
       if (notifier.shouldFail) throw new Error(`simulated failure to schedule "${id}"`);
       if (time.getTime() <= Date.now()) {
@@ -45,10 +46,7 @@ export function createFakeNotifier(): FakeNotifier {
       if (notifier.permission === 'undetermined') notifier.permission = notifier.promptResult;
       return notifier.permission;
     },
-    addPressListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addPressListener,
   };
   return notifier;
 }

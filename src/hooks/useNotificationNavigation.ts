@@ -6,10 +6,12 @@ import { useServices } from '@/state/ServicesContext';
 
 import { useIsTimedTaskOpen } from './useIsTimedTaskOpen';
 
-const NOTIFICATION_ROUTES: Record<NotificationId, Href> = {
+const NOTIFICATION_ROUTES: Record<NotificationId, Href | null> = {
   dailyReminder: '/daily',
   weeklyReminder: '/assessment',
-  focusEnd: '/focus',
+  focusCountdown: '/countdown',
+  // Opening the app already shows the finished session, which another route would cover.
+  focusEnd: null,
 };
 
 /** Opens the screen of each pressed notification, unless that would interrupt a timed task. */
@@ -17,7 +19,8 @@ export function useNotificationNavigation(): void {
   const { notifier } = useServices();
   const isTimedTaskOpen = useIsTimedTaskOpen();
   const onPress = useEffectEvent((id: NotificationId) => {
-    if (!isTimedTaskOpen) router.navigate(NOTIFICATION_ROUTES[id]);
+    const route = NOTIFICATION_ROUTES[id];
+    if (route !== null && !isTimedTaskOpen) router.navigate(route);
   });
 
   useEffect(() => notifier.addPressListener((id) => onPress(id)), [notifier]);

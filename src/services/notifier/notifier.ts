@@ -1,4 +1,10 @@
-export const NOTIFICATION_IDS = ['dailyReminder', 'weeklyReminder', 'focusEnd'] as const;
+/** `focusCountdown` is posted by LiveCountdown. The notifier only reports its presses. */
+export const NOTIFICATION_IDS = [
+  'dailyReminder',
+  'weeklyReminder',
+  'focusEnd',
+  'focusCountdown',
+] as const;
 
 export type NotificationId = (typeof NOTIFICATION_IDS)[number];
 export type NotificationRepeat = 'none' | 'daily';
