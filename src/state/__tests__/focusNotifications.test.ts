@@ -1,0 +1,107 @@
+import { NOW } from '@test/builders';
+import { advanceTime } from '@test/clock';
+import { launchFocusStore, launchRunningFocusStore, shiftMinutes } from '@test/focus';
+import { createFakeServices } from '@test/services.fake';
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+
+describe('the alert', () => {
+  it('needs no permission before the first session', async () => {
+    const { services } = await launchFocusStore();
+
+    expect(services.notifier.permission).toBe('undetermined');
+  });
+
+  it('is scheduled for the end time', async () => {
+    const { services } = await launchRunningFocusStore();
+
+    expect(services.notifier.scheduled.get('focusEnd')).toEqual({
+      time: new Date(2027, 0, 9, 10, 6),
+      repeat: 'none',
+      text: { title: 'Draft the summary', body: '25 minutes of focus, done.' },
+    });
+  });
+
+  it('is cancelled by a pause', async () => {
+    const { services, getFocus } = await launchRunningFocusStore();
+
+    await getFocus().pauseFocus();
+
+    expect(services.notifier.scheduled.has('focusEnd')).toBe(false);
+  });
+
+  it('moves by 2 minutes after a 2-minute pause', async () => {
+    const { services, getFocus } = await launchRunningFocusStore();
+
+    await getFocus().pauseFocus();
+    shiftMinutes(2);
+    await getFocus().resumeFocus();
+
+    expect(services.notifier.scheduled.get('focusEnd').time).toEqual(new Date(2027, 0, 9, 10, 8));
+  });
+
+  it('is scheduled once a refused permission is granted in the system settings', async () => {
+    const services = createFakeServices();
+    services.notifier.promptResult = 'denied';
+    const { getFocus } = await launchRunningFocusStore(services);
+
+    services.notifier.permission = 'granted';
+    await getFocus().syncFocus();
+
+    expect(services.notifier.scheduled.has('focusEnd')).toBe(true);
+    expect(getFocus().alertFailure).toBeNull();
+  });
+});
+
+describe('the lock-screen countdown', () => {
+  it('stops during a pause', async () => {
+    const { services, getFocus } = await launchRunningFocusStore();
+    shiftMinutes(3);
+
+    await getFocus().pauseFocus();
+    shiftMinutes(5);
+
+    expect(services.liveCountdown.getDisplay()).toMatchObject({
+      remainingSec: 1320,
+      isPaused: true,
+    });
+  });
+
+  it('continues after a resume', async () => {
+    const { services, getFocus } = await launchRunningFocusStore();
+    await getFocus().pauseFocus();
+    shiftMinutes(5);
+
+    await getFocus().resumeFocus();
+    shiftMinutes(1);
+
+    expect(services.liveCountdown.getDisplay()).toMatchObject({
+      remainingSec: 1440,
+      isPaused: false,
+    });
+  });
+
+  it('does not wait for the permission prompt', async () => {
+    const services = createFakeServices();
+    services.notifier.requestPermission = () => new Promise(() => undefined);
+
+    await launchRunningFocusStore(services);
+
+    expect(services.liveCountdown.getDisplay()).toMatchObject({ remainingSec: 1500 });
+  });
+
+  it('is removed when the session ends during a slow post', async () => {
+    const services = createFakeServices();
+    const { show } = services.liveCountdown;
+    services.liveCountdown.show = async (taskName, countdown) => {
+      await new Promise((resolve) => setTimeout(resolve, 500));
+      await show(taskName, countdown);
+    };
+    const { getFocus } = await launchRunningFocusStore(services);
+
+    void getFocus().endFocus();
+    await advanceTime(500);
+
+    expect(services.liveCountdown.updates.map(({ type }) => type)).toEqual(['show', 'cancel']);
+  });
+});
