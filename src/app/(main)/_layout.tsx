@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useStackOptions } from '@/components/useStackOptions';
+import { useFocusCompletion } from '@/features/focus/useFocusCompletion';
 import { useNotificationNavigation } from '@/hooks/useNotificationNavigation';
 import { useSettingsStore } from '@/state/StoresContext';
 
@@ -15,6 +16,7 @@ export default function MainLayout(): ReactNode {
   const onboarded = useSettingsStore((state) => state.settings.onboarded);
   const stackOptions = useStackOptions();
   useNotificationNavigation();
+  useFocusCompletion();
 
   if (!onboarded) return <Redirect href="/onboarding" />;
   return <Stack screenOptions={stackOptions} />;

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import type { SessionOfKind } from '@/domain/session';
+import type { FocusSession } from '@/domain/focus/session';
 
-export function FocusResultScreen(_props: {
-  session: SessionOfKind<'focus'>;
+import { FocusDetailScreen } from './FocusDetailScreen';
+import { FocusFinishedScreen } from './FocusFinishedScreen';
+
+interface FocusResultScreenProps {
+  session: FocusSession;
   isJustFinished: boolean;
-}): ReactNode {
-  return <Screen header={<ScreenHeader action="close" title="FocusResultScreen" />}>{null}</Screen>;
+}
+
+export function FocusResultScreen({ session, isJustFinished }: FocusResultScreenProps): ReactNode {
+  if (isJustFinished) return <FocusFinishedScreen session={session} />;
+  return <FocusDetailScreen session={session} />;
 }

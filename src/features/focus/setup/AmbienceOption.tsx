@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AMBIENCE_CONTENT } from '@/components/content/focus';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { Ambience } from '@/domain/focus/records';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useTheme } from '@/theme/ThemeContext';
+import { radii, spacing } from '@/theme/tokens';
+
+interface AmbienceOptionProps {
+  ambience: Ambience;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function AmbienceOption({ ambience, isSelected, onPress }: AmbienceOptionProps): ReactNode {
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const { label, icon } = AMBIENCE_CONTENT[ambience];
+  const contentColor = isSelected ? 'text' : 'textSecondary';
+  const colorStyle = isSelected
+    ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.option, isLargeText && styles.halfWidth, colorStyle]}
+    >
+      <Icon name={icon} size={24} color={contentColor} />
+      <Text variant="badge" color={contentColor} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexGrow: 1,
+    flexBasis: '20%',
+    minHeight: 72,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 2,
+    paddingTop: 14,
+    paddingBottom: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  halfWidth: { flexBasis: '40%' },
+});
