@@ -6,7 +6,7 @@ import { createRepository } from '@/data/repository';
 import { ServicesContext } from '@/state/ServicesContext';
 
 import { NOW } from './builders';
-import { advanceTime, installFrameClock } from './clock';
+import { advanceTime, flushFrames, installFrameClock } from './clock';
 import { seedStorage, type SeedData } from './seedStorage';
 import { createFakeServices, type FakeServices } from './services.fake';
 
@@ -45,8 +45,10 @@ export async function launchApp(options: LaunchOptions = {}) {
 
 /** Ends the app as a killed process ends: none of its timers runs again. */
 export function killApp() {
+  const now = Date.now();
   screen.unmount();
-  jest.clearAllTimers();
+  flushFrames();
+  jest.useFakeTimers({ now });
 }
 
 export async function restartApp(services: FakeServices, url = '/') {

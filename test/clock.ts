@@ -18,3 +18,9 @@ export function installFrameClock() {
     setTimeout(() => callback(performance.now()), FRAME_MS - (performance.now() % FRAME_MS));
   globalThis.cancelAnimationFrame = (handle) => clearTimeout(handle);
 }
+
+/** Runs the frames in which Reanimated releases the callbacks of unmounted views. */
+export function flushFrames() {
+  const isClockFake = 'clock' in setTimeout;
+  if (isClockFake) jest.advanceTimersByTime(2 * FRAME_MS);
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { Columns } from '@/components/Columns';
 import { Message } from '@/components/Message';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Text } from '@/components/Text';
@@ -33,14 +34,11 @@ export function PausePanel({
 }: PausePanelProps): ReactNode {
   const footer = (
     <>
-      {primaryAction}
-      <Button
-        label="Resume"
-        icon="play"
-        variant={primaryAction ? 'secondary' : 'primary'}
-        onPress={controls.onResume}
-      />
-      <Button label="Abandon" variant="secondary" onPress={controls.onAbandon} />
+      {primaryAction || <Button label="Resume" icon="play" onPress={controls.onResume} />}
+      <Columns>
+        <Button label="Abandon" variant="secondary" onPress={controls.onAbandon} />
+        {primaryAction && <Button label="Resume" variant="secondary" onPress={controls.onResume} />}
+      </Columns>
       <Text variant="caption" color="textSecondary" align="center">
         {abandonNote}
       </Text>
