@@ -45,6 +45,7 @@ export function OfferView({ actions }: { actions: BillingActions }): ReactNode {
   return (
     <Screen
       isImmersive
+      isCentered
       contentStyle={styles.content}
       header={<ScreenHeader action="close" trailing={!isLargeText && restoreButton} />}
       footer={
@@ -60,7 +61,11 @@ export function OfferView({ actions }: { actions: BillingActions }): ReactNode {
         </>
       }
     >
-      <PaywallHero title="Fovea Pro" subtitle="Tests, results and history are always free." />
+      <PaywallHero
+        title="Fovea Pro"
+        subtitle="Tests, results and history are always free."
+        maxCompanionSize={156}
+      />
       {!isShortScreen && <BenefitList />}
       {status === 'loading' && <PlanSkeleton />}
       {status === 'failed' && (

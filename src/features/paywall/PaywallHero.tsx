@@ -6,22 +6,22 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
 
 const MIN_COMPANION_SIZE = 56;
-const MAX_COMPANION_SIZE = 220;
 
 interface PaywallHeroProps {
   title: string;
   subtitle: string;
+  maxCompanionSize: number;
 }
 
 /** The companion takes only the height that the rest of the screen leaves unused. */
-export function PaywallHero({ title, subtitle }: PaywallHeroProps): ReactNode {
+export function PaywallHero({ title, subtitle, maxCompanionSize }: PaywallHeroProps): ReactNode {
   const [companionSize, setCompanionSize] = useState(0);
 
   return (
     <>
       <View
         onLayout={(event) => setCompanionSize(event.nativeEvent.layout.height)}
-        style={styles.spacer}
+        style={[styles.spacer, { maxHeight: maxCompanionSize }]}
       >
         <View style={styles.companion}>
           {companionSize >= MIN_COMPANION_SIZE && <Companion size={companionSize} clarity={100} />}
@@ -41,7 +41,7 @@ export function PaywallHero({ title, subtitle }: PaywallHeroProps): ReactNode {
 
 const styles = StyleSheet.create({
   // The margin cancels the screen's gap, since the companion's halo already separates it.
-  spacer: { flexGrow: 1, maxHeight: MAX_COMPANION_SIZE, marginBottom: -spacing.md },
+  spacer: { flexGrow: 1, marginBottom: -spacing.md },
   companion: { position: 'absolute', inset: 0, alignItems: 'center' },
   subtitle: { fontSize: 14 },
 });

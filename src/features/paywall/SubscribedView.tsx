@@ -17,9 +17,9 @@ import { BenefitList } from './BenefitList';
 import { PaywallHero } from './PaywallHero';
 
 function getTitle(outcome: BillingOutcome | null): string {
-  if (outcome === 'purchased') return 'Welcome to Fovea Pro';
+  if (outcome === 'purchased') return 'Welcome to Fovea\u00A0Pro';
   if (outcome === 'restored') return 'Subscription restored';
-  return 'You have Fovea Pro';
+  return 'You have Fovea\u00A0Pro';
 }
 
 export function SubscribedView({ actions }: { actions: BillingActions }): ReactNode {
@@ -40,7 +40,7 @@ export function SubscribedView({ actions }: { actions: BillingActions }): ReactN
         </>
       }
     >
-      <PaywallHero title={getTitle(outcome)} subtitle={planSummary} />
+      <PaywallHero title={getTitle(outcome)} subtitle={planSummary} maxCompanionSize={220} />
       <Card style={styles.benefits}>
         <BenefitList />
       </Card>
