@@ -10,6 +10,7 @@ import { DayHeading } from './DayHeading';
 import { FilterBar } from './FilterBar';
 import { FILTER_CONTENT, filterSessions, type HistoryFilter } from './historyFilters';
 import { createHistoryItems, getItemKey } from './historyItems';
+import { ListCell } from './ListCell';
 import { SessionRow } from './SessionRow';
 
 interface HistoryListProps {
@@ -31,6 +32,7 @@ export function HistoryList({ sessions, now, header }: HistoryListProps): ReactN
       data={items}
       keyExtractor={getItemKey}
       getItemType={(item) => item.type}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) =>
         item.type === 'day' ? (
           <DayHeading dateKey={item.dateKey} now={now} />
