@@ -6,11 +6,13 @@ import {
   INVALID_REASON_TITLES,
 } from '@/components/content/assessment';
 import { CIRCUIT_LENGTH_NAMES, DRILL_CONTENT } from '@/components/content/drills';
+import { formatShortFocusTime } from '@/components/content/focus';
 import type { IconName } from '@/components/Icon';
 import { formatCount, formatPercent } from '@/core/format';
 import { getRatio } from '@/core/math';
 import type { AssessmentResult } from '@/domain/assessment/records';
 import { CELL_COUNT } from '@/domain/challenge/records';
+import { getFocusOutcome, type FocusSession } from '@/domain/focus/session';
 import { DRILL_CATEGORIES } from '@/domain/practice/catalog';
 import type { DrillRun } from '@/domain/practice/records';
 import type { AssessmentSession, ChallengeSession, Session, SessionOfKind } from '@/domain/session';
@@ -85,21 +87,25 @@ function summarizeCircuit({ status, result }: SessionOfKind<'circuit'>): Session
   };
 }
 
-function describeFocus({ status, result }: SessionOfKind<'focus'>, startTime: string): string {
-  if (status === 'completed') return `Focus · ${startTime}`;
-  // Only a session that was recovered after a kill ends early with its full length.
-  const isCreditedInFull = result.actualSec >= result.plannedMin * 60;
-  return isCreditedInFull ? `${result.plannedMin} min · app was closed` : 'Focus · ended early';
+function describeFocus(session: FocusSession, startTime: string): string {
+  switch (getFocusOutcome(session)) {
+    case 'completed':
+      return `Focus · ${startTime}`;
+    case 'endedEarly':
+      return 'Focus · ended early';
+    case 'recoveredInFull':
+      return `${session.result.plannedMin} min · app was closed`;
+  }
 }
 
-function summarizeFocus(session: SessionOfKind<'focus'>, startTime: string): SessionSummary {
+function summarizeFocus(session: FocusSession, startTime: string): SessionSummary {
   const { taskName, actualSec } = session.result;
   return {
     icon: 'timer',
     iconColor: 'tracking',
     title: taskName,
     subtitle: describeFocus(session, startTime),
-    value: actualSec < 60 ? `${actualSec} sec` : `${Math.floor(actualSec / 60)} min`,
+    value: formatShortFocusTime(actualSec),
   };
 }
 
