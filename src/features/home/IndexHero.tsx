@@ -41,6 +41,6 @@ export function IndexHero({ assessment, reactionCount }: IndexHeroProps): ReactN
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   stack: { gap: spacing.lg },
-  companionBeside: { flexGrow: 1, alignItems: 'flex-end' },
-  companionBelow: { flexDirection: 'row', alignItems: 'center' },
+  companionBeside: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.md },
+  companionBelow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { openSession } from '@/components/navigation';
 import { Text } from '@/components/Text';
 import { isAssessmentSession } from '@/domain/assessment/comparison';
 import { useDateFormatter } from '@/hooks/DateFormatterProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
@@ -18,7 +19,8 @@ import { summarizeSession } from './sessionSummary';
 
 export function SessionRow({ item }: { item: SessionItem }): ReactNode {
   const { session, isFirstOfGroup, isLastOfGroup } = item;
-  const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  const isValueStacked = useIsNarrowWindow() && !isLargeText;
   const { formatTime } = useDateFormatter();
   const { icon, iconColor, title, subtitle, value } = summarizeSession(
     session,
@@ -41,7 +43,7 @@ export function SessionRow({ item }: { item: SessionItem }): ReactNode {
         trailing={
           <View
             testID="session-value"
-            style={isNarrowWindow ? styles.trailingColumn : styles.trailingRow}
+            style={isValueStacked ? styles.trailingColumn : styles.trailingRow}
           >
             {isV1 && <Badge label="v1" />}
             {isInvalid && <Badge label="Invalid" tone="warning" />}
