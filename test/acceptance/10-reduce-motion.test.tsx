@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, openTab, pressButton } from '@test/app';
+import { buildFocusSession } from '@test/builders';
+import { hasCrossfade, hasMovement, hasSwell, sampleCompanion } from '@test/companion';
+import { setReduceMotion } from '@test/device';
+import { shiftMinutes, submitFocusSetup } from '@test/focus';
+
+/** Focuses for 20 minutes, which adds 2 to the clarity, and returns to Home. */
+async function finishFocusSession() {
+  await openTab('Focus');
+  await submitFocusSetup();
+  shiftMinutes(20);
+  await pressButton('End');
+  await pressButton('Done');
+  await openTab('Home');
+}
+
+describe('with Reduce Motion turned on while the app runs', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await setReduceMotion(true);
+  });
+
+  it('cross-fades the companion to its new clarity after a session', async () => {
+    await finishFocusSession();
+
+    expect(hasCrossfade(await sampleCompanion())).toBe(true);
+    expect(screen.getByRole('button', { name: 'Your light, 2% clear' })).toBeOnTheScreen();
+  });
+
+  it('does not move the companion after a session', async () => {
+    await finishFocusSession();
+
+    expect(hasMovement(await sampleCompanion())).toBe(false);
+  });
+
+  it('moves the companion again once it is turned off', async () => {
+    await setReduceMotion(false);
+
+    expect(hasMovement(await sampleCompanion())).toBe(true);
+  });
+});
+
+describe('with Reduce Motion off', () => {
+  it('swells the companion after a session', async () => {
+    await launchApp();
+
+    await finishFocusSession();
+
+    expect(hasSwell(await sampleCompanion())).toBe(true);
+  });
+
+  it('does not swell the companion for a session of an earlier launch', async () => {
+    await launchApp({ sessions: [buildFocusSession({ daysAgo: 1 })] });
+
+    expect(hasSwell(await sampleCompanion())).toBe(false);
+  });
+});
