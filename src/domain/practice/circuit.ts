@@ -5,9 +5,9 @@ import { getItemAt } from '@/core/array';
 import { findLatestValidAssessment } from '../assessment/comparison';
 import { findLowestCategory } from '../assessment/scoring';
 import { CATEGORIES, type Category } from '../category';
-import type { Session } from '../session';
+import { completeSession, type Session, type SessionOfKind, type SessionStart } from '../session';
 import { CATEGORY_DRILLS } from './catalog';
-import type { CircuitLength, DrillId } from './records';
+import type { CircuitLength, DrillId, DrillRun } from './records';
 
 export const CIRCUIT_DRILL_COUNTS: Record<CircuitLength, number> = {
   quick: 2,
@@ -23,6 +23,17 @@ export interface CircuitSuggestion {
   length: CircuitLength;
   /** Null without a valid assessment. */
   targetCategory: Category | null;
+}
+
+/** What a circuit will play. It is fixed when the circuit starts. */
+export interface CircuitPlan extends CircuitSuggestion {
+  drillIds: DrillId[];
+}
+
+interface CircuitStep {
+  drillId: DrillId;
+  /** The category for which the drill was selected. */
+  category: Category;
 }
 
 function getLengthForGap(gap: number): CircuitLength {
@@ -46,11 +57,11 @@ function rotateItems<Item>(items: readonly Item[], stepCount: number): Item[] {
  * Returns the drills of `targetCategory`, then one from each other category in turn. The category
  * order and each category's list rotate by one a day.
  */
-export function planCircuit(
+export function planCircuitSteps(
   length: CircuitLength,
   targetCategory: Category | null,
   dateKey: string,
-): DrillId[] {
+): CircuitStep[] {
   const dayNumber = Date.parse(dateKey) / millisecondsInDay;
   const getDrills = (category: Category): DrillId[] =>
     rotateItems(CATEGORY_DRILLS[category], dayNumber);
@@ -59,11 +70,36 @@ export function planCircuit(
   );
 
   const drillCount = CIRCUIT_DRILL_COUNTS[length];
-  const drillIds = targetCategory ? getDrills(targetCategory).slice(0, drillCount) : [];
-  for (let turn = 0; drillIds.length < drillCount; turn += 1) {
+  const steps: CircuitStep[] = targetCategory
+    ? getDrills(targetCategory).map((drillId) => ({ drillId, category: targetCategory }))
+    : [];
+  for (let turn = 0; steps.length < drillCount; turn += 1) {
     const category = getItemAt(otherCategories, turn % otherCategories.length);
-    const drillId = getDrills(category).find((id) => !drillIds.includes(id));
-    if (drillId) drillIds.push(drillId);
+    const drillId = getDrills(category).find((id) => steps.every((step) => step.drillId !== id));
+    if (drillId) steps.push({ drillId, category });
   }
-  return drillIds;
+  return steps.slice(0, drillCount);
+}
+
+export function planCircuit(
+  length: CircuitLength,
+  targetCategory: Category | null,
+  dateKey: string,
+): DrillId[] {
+  return planCircuitSteps(length, targetCategory, dateKey).map((step) => step.drillId);
+}
+
+/** Returns the session of a circuit after `runs`. It is `ended_early` until the last drill. */
+export function createCircuitSession(
+  start: SessionStart,
+  plan: CircuitPlan,
+  runs: DrillRun[],
+  now: Date,
+): SessionOfKind<'circuit'> {
+  return {
+    kind: 'circuit',
+    ...completeSession(start, now),
+    status: runs.length === plan.drillIds.length ? 'completed' : 'ended_early',
+    result: { ...plan, runs },
+  };
 }

@@ -22,7 +22,7 @@ export interface DrillProgress {
   isPro: boolean;
 }
 
-function countStars(level: number): number {
+export function countStars(level: number): number {
   return countWhere(STAR_LEVELS, (starLevel) => level >= starLevel);
 }
 
@@ -34,23 +34,19 @@ function getLevelStep(accuracies: readonly number[]): number {
   return 0;
 }
 
-function recordRun(progress: DrillProgress, accuracy: number, level: number): DrillProgress {
+/** Returns `progress` after one more run with `accuracy` (0–1). */
+export function applyDrillRun(progress: DrillProgress, accuracy: number): DrillProgress {
+  if (!(accuracy >= 0 && accuracy <= 1)) {
+    throw new RangeError(`accuracy must be between 0 and 1, received ${accuracy}`);
+  }
   const accuracies = [...progress.recentAccuracies, accuracy].slice(-RECENT_RUN_COUNT);
+  const level = clamp(progress.level + getLevelStep(accuracies), MIN_LEVEL, MAX_LEVEL);
   return {
     ...progress,
     level,
     stars: Math.max(progress.stars, countStars(level)),
     recentAccuracies: level === progress.level ? accuracies : [],
   };
-}
-
-/** Returns `progress` after one more run with `accuracy` (0–1). */
-export function applyDrillRun(progress: DrillProgress, accuracy: number): DrillProgress {
-  if (!(accuracy >= 0 && accuracy <= 1)) {
-    throw new RangeError(`accuracy must be between 0 and 1, received ${accuracy}`);
-  }
-  const step = getLevelStep([...progress.recentAccuracies, accuracy]);
-  return recordRun(progress, accuracy, clamp(progress.level + step, MIN_LEVEL, MAX_LEVEL));
 }
 
 /** Returns every run in `sessions`, alone or in a circuit, oldest first. */
@@ -63,16 +59,33 @@ export function getDrillRuns(sessions: readonly Session[]): DrillRun[] {
   return runs;
 }
 
+/**
+ * Returns every run in `sessions`, with those dated after `now` first. They were recorded under a
+ * wrong clock, and at the end of the list they would override each later level change.
+ */
+export function getRunsInPlayOrder(sessions: readonly Session[], now: Date): DrillRun[] {
+  const pastCount = sessions.findLastIndex(({ startedAt }) => new Date(startedAt) <= now) + 1;
+  return getDrillRuns(sessions.slice(pastCount).concat(sessions.slice(0, pastCount)));
+}
+
 /** Derives the progress of `drillId` from the levels stored in `runs`. */
 export function deriveDrillProgress(runs: readonly DrillRun[], drillId: DrillId): DrillProgress {
-  const initialProgress: DrillProgress = {
+  const drillRuns = runs.filter((run) => run.drillId === drillId);
+  const level = drillRuns.at(-1)?.levelAfter ?? MIN_LEVEL;
+  const highestLevel = drillRuns.reduce(
+    (highest, run) => Math.max(highest, run.levelBefore, run.levelAfter),
+    MIN_LEVEL,
+  );
+  const levelChangeIndex = drillRuns.findLastIndex(
+    (run) => run.levelBefore !== level || run.levelAfter !== level,
+  );
+  const recentRuns = drillRuns.slice(levelChangeIndex + 1).slice(-RECENT_RUN_COUNT);
+
+  return {
     drillId,
-    level: MIN_LEVEL,
-    stars: 0,
-    recentAccuracies: [],
+    level,
+    stars: countStars(highestLevel),
+    recentAccuracies: recentRuns.map((run) => run.accuracy),
     isPro: isProDrill(drillId),
   };
-  return runs
-    .filter((run) => run.drillId === drillId)
-    .reduce((progress, run) => recordRun(progress, run.accuracy, run.levelAfter), initialProgress);
 }

@@ -1,4 +1,4 @@
-import { mean } from 'simple-statistics';
+import { mean, sum } from 'simple-statistics';
 
 import { countWhere } from '@/core/array';
 import { getRatio } from '@/core/math';
@@ -7,8 +7,15 @@ import { getCorrectResponseTimes, getResponseTimes, type TrialEvent } from '../t
 import { applyDrillRun, type DrillProgress } from './progress';
 import type { DrillRun } from './records';
 
-/** Rounding keeps an accuracy of exactly 85% from being stored as 0.8499999999999999. */
-const ACCURACY_DECIMALS = 4;
+/**
+ * Rounding keeps an accuracy of exactly 85% from being stored as 0.8499999999999999. With fewer
+ * decimals, a true 84.997% would reach the threshold.
+ */
+const ACCURACY_DECIMALS = 6;
+
+function roundAccuracy(accuracy: number): number {
+  return Number(accuracy.toFixed(ACCURACY_DECIMALS));
+}
 
 function getCorrectRate(trials: readonly TrialEvent[]): number {
   const correctCount = countWhere(trials, (trial) => trial.correct);
@@ -23,7 +30,12 @@ export function getDrillAccuracy(trials: readonly TrialEvent[]): number {
   const decoyTrials = trials.filter((trial) => trial.stimulusType === 'decoy');
   const hitRate = getCorrectRate(trials.filter((trial) => trial.stimulusType !== 'decoy'));
   const accuracy = decoyTrials.length === 0 ? hitRate : (hitRate + getCorrectRate(decoyTrials)) / 2;
-  return Number(accuracy.toFixed(ACCURACY_DECIMALS));
+  return roundAccuracy(accuracy);
+}
+
+/** Returns 0 without `runs`. */
+export function getMeanAccuracy(runs: readonly DrillRun[]): number {
+  return roundAccuracy(getRatio(sum(runs.map((run) => run.accuracy)), runs.length));
 }
 
 /** Summarises `trials`, played at the level in `progress`. */
