@@ -1,14 +1,71 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Button } from '@/components/Button';
+import { Columns } from '@/components/Columns';
+import { DRILL_CONTENT } from '@/components/content/drills';
+import { IconTile } from '@/components/IconTile';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { closeScreen } from '@/components/navigation';
+import { CircuitRunRow } from '@/components/practice/CircuitRunRow';
+import { describeCircuitTarget, getCircuitName } from '@/components/practice/circuitText';
+import { Section } from '@/components/Section';
+import { StatTile } from '@/components/StatTile';
+import { countWhere } from '@/core/array';
+import { getMeanAccuracy } from '@/domain/practice/run';
 import type { SessionOfKind } from '@/domain/session';
+import { useDrillRuns } from '@/hooks/useDrillRuns';
 
-export function CircuitResultScreen(_props: {
+import { AccuracyRing } from './AccuracyRing';
+import { PracticeResultLayout } from './PracticeResultLayout';
+
+interface CircuitResultScreenProps {
   session: SessionOfKind<'circuit'>;
   isJustFinished: boolean;
-}): ReactNode {
+}
+
+export function CircuitResultScreen({
+  session,
+  isJustFinished,
+}: CircuitResultScreenProps): ReactNode {
+  const allRuns = useDrillRuns();
+  const { length, drillIds, targetCategory, runs } = session.result;
+  const levelUpCount = countWhere(runs, (run) => run.levelAfter > run.levelBefore);
+
   return (
-    <Screen header={<ScreenHeader action="close" title="CircuitResultScreen" />}>{null}</Screen>
+    <PracticeResultLayout
+      title={getCircuitName(length)}
+      startedAt={session.startedAt}
+      isJustFinished={isJustFinished}
+      footer={<Button label="Done" onPress={closeScreen} />}
+    >
+      <AccuracyRing accuracy={getMeanAccuracy(runs)} label="Average" />
+      <Columns>
+        <StatTile
+          value={`${runs.length} of ${drillIds.length}`}
+          label={session.status === 'completed' ? 'Drills finished' : 'Ended early'}
+        />
+        <StatTile
+          value={String(levelUpCount)}
+          label={levelUpCount === 1 ? 'Level-up' : 'Level-ups'}
+        />
+      </Columns>
+      <Section title={`Drills · ${describeCircuitTarget(targetCategory)}`}>
+        <ListCard>
+          {runs.map((run) => (
+            <CircuitRunRow key={run.drillId} run={run} allRuns={allRuns} />
+          ))}
+          {drillIds.slice(runs.length).map((drillId) => (
+            <ListRow
+              key={drillId}
+              leading={<IconTile icon={DRILL_CONTENT[drillId].icon} color="textSecondary" />}
+              title={DRILL_CONTENT[drillId].name}
+              titleColor="textSecondary"
+              subtitle="Not finished"
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </PracticeResultLayout>
   );
 }

@@ -1,12 +1,56 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Columns } from '@/components/Columns';
+import { DRILL_CONTENT } from '@/components/content/drills';
+import { LevelCard } from '@/components/practice/LevelCard';
+import { describeLevelReason } from '@/components/practice/levelText';
+import { NewStarBadge } from '@/components/practice/NewStarBadge';
+import { StatTile } from '@/components/StatTile';
+import { getStarOutcome } from '@/domain/practice/outcome';
 import type { SessionOfKind } from '@/domain/session';
+import { useDrillRuns } from '@/hooks/useDrillRuns';
 
-export function DrillResultScreen(_props: {
+import { AccuracyRing } from './AccuracyRing';
+import { DrillResultActions } from './DrillResultActions';
+import { PracticeResultLayout } from './PracticeResultLayout';
+
+interface DrillResultScreenProps {
   session: SessionOfKind<'drill'>;
   isJustFinished: boolean;
-}): ReactNode {
-  return <Screen header={<ScreenHeader action="close" title="DrillResultScreen" />}>{null}</Screen>;
+}
+
+export function DrillResultScreen({ session, isJustFinished }: DrillResultScreenProps): ReactNode {
+  const run = session.result;
+  const { drillId, meanResponseMs, errorCount } = run;
+  const { name, errorName } = DRILL_CONTENT[drillId];
+  const { stars, isNewStar } = getStarOutcome(useDrillRuns(), run);
+
+  return (
+    <PracticeResultLayout
+      title={name}
+      startedAt={session.startedAt}
+      isJustFinished={isJustFinished}
+      footer={<DrillResultActions drillId={drillId} />}
+    >
+      <AccuracyRing accuracy={run.accuracy} label="Accuracy" />
+      <Columns>
+        <StatTile
+          value={meanResponseMs === null ? 'None' : `${meanResponseMs} ms`}
+          label={drillId === 'metronome' ? 'Mean timing error' : 'Mean reaction time'}
+        />
+        <StatTile
+          value={String(errorCount)}
+          label={errorCount === 1 ? errorName : `${errorName}s`}
+        />
+      </Columns>
+      <LevelCard
+        drillId={drillId}
+        level={run.levelAfter}
+        previousLevel={run.levelBefore}
+        stars={stars}
+        caption={describeLevelReason(run)}
+        trailing={isNewStar && <NewStarBadge stars={stars} />}
+      />
+    </PracticeResultLayout>
+  );
 }

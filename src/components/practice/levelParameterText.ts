@@ -1,0 +1,73 @@
+import { SECOND_MS } from '@/core/dates';
+import { formatPercent } from '@/core/format';
+import { getLevelParameters, type LevelParameters } from '@/domain/practice/levels';
+import type { DrillId } from '@/domain/practice/records';
+
+interface ParameterText {
+  label: string;
+  value: string;
+}
+
+function formatDuration(durationMs: number): string {
+  if (durationMs < SECOND_MS) return `${durationMs} ms`;
+  return `${Number((durationMs / SECOND_MS).toFixed(2))} s`;
+}
+
+const PARAMETER_FORMATTERS: {
+  [Id in DrillId]: (parameters: LevelParameters<Id>) => ParameterText[];
+} = {
+  signal: ({ intervalMs, visibleMs, gapDegrees }) => [
+    { label: 'A ring every', value: formatDuration(intervalMs) },
+    { label: 'Visible for', value: formatDuration(visibleMs) },
+    { label: 'Decoy gap', value: `${gapDegrees}°` },
+  ],
+  interference: ({ windowMs, offsetPt }) => [
+    { label: 'Time to answer', value: formatDuration(windowMs) },
+    { label: 'Shift up or down', value: offsetPt === 0 ? 'None' : `${offsetPt} pt` },
+  ],
+  tracking: ({ targetCount, dotCount, speed }) => [
+    { label: 'Dots to follow', value: String(targetCount) },
+    { label: 'Dots in all', value: String(dotCount) },
+    { label: 'A dot crosses in', value: formatDuration(SECOND_MS / speed) },
+  ],
+  holdTheLine: ({ windowMs, breakWidthPt }) => [
+    { label: 'Time to let go', value: formatDuration(windowMs) },
+    { label: 'Width of a break', value: `${breakWidthPt} pt` },
+  ],
+  drift: ({ driftPt, driftMs }) => [
+    { label: 'Size of a drift', value: `${driftPt} pt` },
+    { label: 'A drift lasts', value: formatDuration(driftMs) },
+  ],
+  bait: ({ shapeCount, windowMs, distractorRate }) => [
+    { label: 'Shapes', value: String(shapeCount) },
+    { label: 'Time to tap', value: formatDuration(windowMs) },
+    { label: 'Rounds with bait', value: formatPercent(distractorRate) },
+  ],
+  wait: ({ maxWaitMs, windowMs }) => [
+    { label: 'Longest wait', value: formatDuration(maxWaitMs) },
+    { label: 'Time to tap', value: formatDuration(windowMs) },
+  ],
+  metronome: ({ darkBeatCount, toleranceMs }) => [
+    { label: 'Dark beats in eight', value: String(darkBeatCount) },
+    { label: 'Allowed error', value: formatDuration(toleranceMs) },
+  ],
+  sequence: ({ sequenceLength, stepMs }) => [
+    { label: 'Tiles to repeat', value: String(sequenceLength) },
+    { label: 'A tile every', value: formatDuration(stepMs) },
+  ],
+  feed: ({ intervalMs, similarIconRate }) => [
+    { label: 'A post every', value: formatDuration(intervalMs) },
+    {
+      label: 'Look-alike icons',
+      value: similarIconRate === 0 ? 'None' : formatPercent(similarIconRate),
+    },
+  ],
+};
+
+/** Returns the parameters of `drillId` at `level`, in the user's words. */
+export function describeLevelParameters<Id extends DrillId>(
+  drillId: Id,
+  level: number,
+): ParameterText[] {
+  return PARAMETER_FORMATTERS[drillId](getLevelParameters(drillId, level));
+}

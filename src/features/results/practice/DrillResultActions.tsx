@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Columns } from '@/components/Columns';
+import { closeScreen } from '@/components/navigation';
+import { openPaywall } from '@/components/paywallNavigation';
+import { isProDrill } from '@/domain/practice/catalog';
+import type { DrillId } from '@/domain/practice/records';
+import { useProAccess } from '@/hooks/useProAccess';
+
+export function DrillResultActions({ drillId }: { drillId: DrillId }): ReactNode {
+  const hasPro = useProAccess();
+  const path = `/drill/${drillId}` as const;
+
+  return (
+    <Columns>
+      <Button label="Done" variant="secondary" onPress={closeScreen} />
+      {isProDrill(drillId) && !hasPro ? (
+        <Button
+          label="Go again"
+          icon="lock-closed"
+          accessibilityLabel="Go again, needs Fovea Pro"
+          onPress={() => openPaywall(path)}
+        />
+      ) : (
+        <Button label="Go again" onPress={() => router.replace(path)} />
+      )}
+    </Columns>
+  );
+}
