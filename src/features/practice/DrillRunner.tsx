@@ -1,35 +1,41 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import type { DrillProgress } from '@/domain/practice/progress';
-import type { DrillRun } from '@/domain/practice/records';
+import { deriveDrillProgress, getRunsInPlayOrder } from '@/domain/practice/progress';
+import type { DrillId, DrillRun } from '@/domain/practice/records';
 import { createDrillRun } from '@/domain/practice/run';
 import type { TrialEvent } from '@/domain/trial';
 import { PausePanel } from '@/runner/PausePanel';
 import { Runner, type RunnerStep } from '@/runner/Runner';
 import { TASKS } from '@/runner/tasks/registry';
+import { useStores } from '@/state/StoresContext';
 
 interface DrillRunnerProps {
-  progress: DrillProgress;
+  /** Read once, on mount. */
+  drillId: DrillId;
   seed: number;
   abandonNote: string;
   onFinish: (run: DrillRun, trials: TrialEvent[]) => void;
   onAbandon: () => void;
 }
 
-/** Plays one drill at the level in `progress`, alone or as part of a circuit. */
+/** Plays one drill at the user's current level, alone or as part of a circuit. */
 export function DrillRunner({
-  progress,
+  drillId,
   seed,
   abandonNote,
   onFinish,
   onAbandon,
 }: DrillRunnerProps): ReactNode {
-  const { drillId, level } = progress;
-  const { Drill } = TASKS[drillId];
+  const { sessionStore } = useStores();
+  // A subscription to the sessions would render the running task when a focus session is saved.
+  const [progress] = useState(() =>
+    deriveDrillProgress(getRunsInPlayOrder(sessionStore.getState().sessions, new Date()), drillId),
+  );
+  const { Drill } = TASKS[progress.drillId];
   const step: RunnerStep = {
-    taskId: drillId,
-    caption: `Level ${level}`,
-    renderTask: (taskProps) => <Drill {...taskProps} level={level} seed={seed} />,
+    taskId: progress.drillId,
+    caption: `Level ${progress.level}`,
+    renderTask: (taskProps) => <Drill {...taskProps} level={progress.level} seed={seed} />,
   };
 
   return (

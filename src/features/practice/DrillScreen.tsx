@@ -1,42 +1,32 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import * as v from 'valibot';
 
-import { Button } from '@/components/Button';
-import { DRILL_CONTENT } from '@/components/content/drills';
 import { closeScreen, showFinishedSession } from '@/components/navigation';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { hashString } from '@/core/hash';
-import { deriveDrillProgress, getDrillRuns } from '@/domain/practice/progress';
-import type { DrillId } from '@/domain/practice/records';
+import { drillIdSchema } from '@/domain/practice/records';
 import { completeSession } from '@/domain/session';
 import { useSessionStart } from '@/hooks/useSessionStart';
-import { TASKS } from '@/runner/tasks/registry';
 import { useSessionStore } from '@/state/StoresContext';
 
+import { DrillIntro } from './DrillIntro';
 import { DrillRunner } from './DrillRunner';
 
 export function DrillScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: DrillId }>();
-  const sessions = useSessionStore((state) => state.sessions);
+  const { id } = useLocalSearchParams<{ id: string }>();
   const saveSession = useSessionStore((state) => state.saveSession);
   const [start, startNewSession] = useSessionStart();
-  const { Illustration } = TASKS[id];
 
-  if (!start) {
+  if (!v.is(drillIdSchema, id)) {
     return (
-      <Screen
-        isImmersive
-        header={<ScreenHeader action="close" title={DRILL_CONTENT[id].name} />}
-        footer={<Button label="Start drill" icon="play" onPress={startNewSession} />}
-      >
-        <Illustration />
-      </Screen>
+      <NotFoundScreen title="Drill not found" body="All ten drills are on the Practice tab." />
     );
   }
+  if (!start) return <DrillIntro drillId={id} onStart={startNewSession} />;
   return (
     <DrillRunner
-      progress={deriveDrillProgress(getDrillRuns(sessions), id)}
+      drillId={id}
       seed={hashString(start.id)}
       abandonNote="An abandoned drill isn’t saved."
       onFinish={(result, trials) => {

@@ -1,8 +1,70 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
 
+import { Columns } from '@/components/Columns';
+import { IconTile } from '@/components/IconTile';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { describeCircuitTarget } from '@/components/practice/circuitText';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Section } from '@/components/Section';
+import { TabHeader } from '@/components/TabHeader';
+import { deriveDrillProgress } from '@/domain/practice/progress';
+import { CIRCUIT_LENGTHS, DRILL_IDS } from '@/domain/practice/records';
+import { useCircuitSuggestion } from '@/hooks/useCircuitSuggestion';
+import { useDrillRuns } from '@/hooks/useDrillRuns';
+import { useProAccess } from '@/hooks/useProAccess';
+
+import { CircuitCard } from './CircuitCard';
+import { DrillRow } from './DrillRow';
 
 export function PracticeScreen(): ReactNode {
-  return <Screen header={<ScreenHeader action="close" title="PracticeScreen" />}>{null}</Screen>;
+  const hasPro = useProAccess();
+  const suggestion = useCircuitSuggestion();
+  const runs = useDrillRuns();
+  const drills = useMemo(() => DRILL_IDS.map((id) => deriveDrillProgress(runs, id)), [runs]);
+  const freeDrills = drills.filter((progress) => !progress.isPro);
+  const proDrills = drills.filter((progress) => progress.isPro);
+
+  return (
+    <Screen isTab header={<TabHeader title="Practice" />}>
+      <Section title={`Circuits · ${describeCircuitTarget(suggestion.targetCategory)}`}>
+        <Columns>
+          {CIRCUIT_LENGTHS.map((length) => (
+            <CircuitCard
+              key={length}
+              length={length}
+              isSuggested={length === suggestion.length}
+              isLocked={!hasPro}
+            />
+          ))}
+        </Columns>
+      </Section>
+      <Section title="Free drills">
+        <ListCard>
+          {freeDrills.map((progress) => (
+            <DrillRow key={progress.drillId} progress={progress} isLocked={false} />
+          ))}
+        </ListCard>
+      </Section>
+      <Section title="Pro drills">
+        <ListCard>
+          {proDrills.map((progress) => (
+            <DrillRow key={progress.drillId} progress={progress} isLocked={!hasPro} />
+          ))}
+        </ListCard>
+      </Section>
+      <Section title="Challenge">
+        <ListCard>
+          <ListRow
+            hasChevron
+            leading={<IconTile icon="flash-outline" color="consistency" />}
+            title="Practice challenge"
+            subtitle="20 seconds, any time"
+            onPress={() => router.navigate('/challenge')}
+          />
+        </ListCard>
+      </Section>
+    </Screen>
+  );
 }
