@@ -1,7 +1,7 @@
+import { DRILL_DURATION_MS, getLevelParameters } from './levels';
 import type { InterferenceParameters } from '../tasks/interference';
 import type { SignalWatchParameters } from '../tasks/signalWatch';
 import type { TrackingParameters } from '../tasks/tracking';
-import { DRILL_DURATION_MS, getLevelParameters } from './levels';
 
 // The three free drills are the assessment tasks with the parameters of a level.
 
