@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { toDateKey, toTimestamp } from '@/core/dates';
 import { formatBackup, readBackupFile, type Backup, type BackupParseResult } from '@/data/backup';
 import { formatHistoryCsv } from '@/data/csv';
-import { toDateKey, toTimestamp } from '@/core/dates';
 import { isAssessmentSession } from '@/domain/assessment/comparison';
 import { hasEnabledReminder } from '@/domain/reminders';
 import { findNewSessions } from '@/domain/sessionMerge';

@@ -3,8 +3,8 @@ import { createRange } from '@/core/array';
 import { buildAssessmentSession, buildTrials } from '../builders';
 import { getUserKeys, launchStores, relaunchStores } from '../userData';
 
-/** Two months, two lists of trials and the settings. */
-const REMOVAL_COUNT = 5;
+/** `activeFocus`, two months, two lists of trials and the settings. */
+const REMOVAL_COUNT = 6;
 
 describe.each(createRange(REMOVAL_COUNT))('delete all, stopped at removal index %d', (index) => {
   async function failDeletion() {

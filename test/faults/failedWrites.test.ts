@@ -2,7 +2,7 @@ import { createRange } from '@/core/array';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import { buildAssessmentSession, buildDailySession, buildTrials } from '../builders';
-import { buildBackup, launchStores, relaunchStores } from '../userData';
+import { buildBackup, flushPendingWork, launchStores, relaunchStores } from '../userData';
 
 const MONTH_KEY = 'fovea:sessions:2027-01';
 const TRIALS = buildTrials(2);
@@ -23,6 +23,11 @@ const saveAssessment = (app) =>
 const mergeBackup = (app) => app.getUserDataState().mergeBackup(backup);
 const retryWrites = (app) => app.getStorageState().retryWrites();
 
+function cacheSubscription({ services, stores }) {
+  services.billing.activateSubscription();
+  return stores.entitlementStore.getState().refreshEntitlement();
+}
+
 const SAVE_PATHS = [
   { name: 'saving a session with trials', writeCount: 2, save: saveAssessment },
   { name: 'saving to a corrupt month', writeCount: 3, save: saveAssessment, isMonthCorrupt: true },
@@ -37,6 +42,7 @@ const SAVE_PATHS = [
     writeCount: 1,
     save: (app) => app.getSettingsState().updateSettings({ appearance: 'dark' }),
   },
+  { name: 'caching the entitlement', writeCount: 1, save: cacheSubscription },
   {
     name: 'repairing a corrupt month',
     writeCount: 2,
@@ -62,7 +68,7 @@ describe.each(SAVE_PATHS)('$name', ({ writeCount, save, retry = retryWrites, isM
   async function runSave(successCount) {
     const app = await launchWithHistory(isMonthCorrupt);
     app.services.storage.failWritesAfter(successCount);
-    const [{ status }] = await Promise.allSettled([save(app)]);
+    const [{ status }] = await Promise.allSettled([save(app), flushPendingWork()]);
     app.services.storage.clearFaults();
     return { ...app, hasRejected: status === 'rejected' };
   }

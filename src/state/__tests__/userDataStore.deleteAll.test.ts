@@ -1,5 +1,5 @@
-import { createFakeServices } from '@test/services.fake';
 import { buildAssessmentSession, buildDrillSession, buildTrials } from '@test/builders';
+import { createFakeServices } from '@test/services.fake';
 import { getUserKeys, launchStores, relaunchStores } from '@test/userData';
 
 let services;
@@ -71,4 +71,36 @@ it('cancels a write that awaits a retry', async () => {
   await app.getStorageState().retryWrites();
 
   expect(getUserKeys(services.storage)).toEqual([]);
+});
+
+describe('during a focus session', () => {
+  beforeEach(async () => {
+    const plan = { taskName: 'Read', plannedMin: 25, ambience: 'rain' };
+    app.stores.focusStore.getState().startFocus(plan);
+    await jest.advanceTimersByTimeAsync(120_000);
+  });
+
+  it('stops the ambience', async () => {
+    await deleteAllData();
+
+    expect(services.ambiencePlayer.getPlayingSound()).toBeNull();
+  });
+
+  it('removes the lock-screen countdown', async () => {
+    await deleteAllData();
+
+    expect(services.liveCountdown.updates.at(-1)).toEqual({ type: 'cancel' });
+  });
+
+  it('cancels the completion alert', async () => {
+    await deleteAllData();
+
+    expect(services.notifier.scheduled.has('focusEnd')).toBe(false);
+  });
+
+  it('leaves no session for the next launch to recover', async () => {
+    await deleteAllData();
+
+    expect((await relaunchStores(services)).getSessionState().sessions).toEqual([]);
+  });
 });
