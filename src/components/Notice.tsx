@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -26,9 +27,10 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { container, content } = TONE_COLORS[tone];
+  useAnnouncement(title);
 
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[container] }]}>
+    <View style={[styles.notice, { backgroundColor: colors[container] }]}>
       <Icon name={icon} size={22} color={content} />
       <View style={styles.content}>
         <View accessible role="alert">

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/theme/ThemeContext';
 import type { ColorName } from '@/theme/themes';
 import { CONTROL_HEIGHT, radii, spacing } from '@/theme/tokens';
@@ -29,6 +30,7 @@ export function TextField({
   const [hasFocus, setHasFocus] = useState(false);
   const validBorderColor = hasFocus ? colors[accentColor] : colors.border;
   const borderColor = errorMessage === undefined ? validBorderColor : colors.error;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.container}>

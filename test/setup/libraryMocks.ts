@@ -17,5 +17,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'UTC' }]),
   useCalendars: jest.fn(() => [{ uses24hourClock: false }]),
 }));

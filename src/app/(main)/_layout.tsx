@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useStackOptions } from '@/components/useStackOptions';
 import { useFocusCompletion } from '@/features/focus/useFocusCompletion';
 import { useNotificationNavigation } from '@/hooks/useNotificationNavigation';
+import { useReloadOnTimeZoneChange } from '@/hooks/useReloadOnTimeZoneChange';
 import { useSettingsStore } from '@/state/StoresContext';
 
 // A boundary below the providers keeps the stores, and so a running focus session, after an error.
@@ -17,6 +18,7 @@ export default function MainLayout(): ReactNode {
   const stackOptions = useStackOptions();
   useNotificationNavigation();
   useFocusCompletion();
+  useReloadOnTimeZoneChange();
 
   if (!onboarded) return <Redirect href="/onboarding" />;
   return <Stack screenOptions={stackOptions} />;
