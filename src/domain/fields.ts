@@ -1,21 +1,30 @@
 import * as v from 'valibot';
 
+// These schemas run several times for each stored session at launch. Without a JIT compiler, one
+// `v.custom` check is several times faster than the equivalent `v.pipe`.
+
 /** ISO 8601 with a UTC offset, in the one form that `Date.parse` reads on every engine. */
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?(?:Z|[+-]\d\d:\d\d)$/;
 
-export const timestampSchema = v.pipe(
-  v.string(),
-  v.check(
-    (text) => TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text)),
-    'Expected an ISO 8601 timestamp with a UTC offset',
-  ),
+/** A session id becomes part of a storage key and of a route. */
+const SESSION_ID_PATTERN = /^[\w-]{1,64}$/;
+
+export const timestampSchema = v.custom<string>(
+  (value) =>
+    typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value)),
+  'Expected an ISO 8601 timestamp with a UTC offset',
 );
 
 export function createIntegerSchema(min: number, max: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+  return v.custom<number>(
+    (value) => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max,
+    `Expected an integer from ${min} to ${max}`,
+  );
 }
 
 export const countSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
 
-/** A session id becomes part of a storage key and of a route. */
-export const sessionIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+export const sessionIdSchema = v.custom<string>(
+  (value) => typeof value === 'string' && SESSION_ID_PATTERN.test(value),
+  'Expected 1 to 64 letters, digits, underscores or hyphens',
+);
