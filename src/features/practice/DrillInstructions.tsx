@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  illustration: { marginBottom: spacing.lg },
+  illustration: { marginBottom: spacing.xl },
 });

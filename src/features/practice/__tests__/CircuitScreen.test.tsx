@@ -65,7 +65,7 @@ describe('the card between drills', () => {
     await pressButton('Close');
     await pressButton('End circuit');
 
-    expect(screen.getByLabelText('Ended early: 1 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('Ended early')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
 import { DRILL_CONTENT } from '@/components/content/drills';
@@ -37,14 +38,12 @@ export function CircuitResultScreen({
       title={getCircuitName(length)}
       startedAt={session.startedAt}
       isJustFinished={isJustFinished}
+      badge={session.status !== 'completed' && <Badge label="Ended early" />}
       footer={<Button label="Done" onPress={closeScreen} />}
     >
       <AccuracyRing accuracy={getMeanAccuracy(runs)} label="Average" />
       <Columns>
-        <StatTile
-          value={`${runs.length} of ${drillIds.length}`}
-          label={session.status === 'completed' ? 'Drills finished' : 'Ended early'}
-        />
+        <StatTile value={`${runs.length} of ${drillIds.length}`} label="Drills finished" />
         <StatTile
           value={String(levelUpCount)}
           label={levelUpCount === 1 ? 'Level-up' : 'Level-ups'}
