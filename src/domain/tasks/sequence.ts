@@ -76,7 +76,7 @@ export function getRoundResult({ tileIndexes, taps }: SequenceRound): RoundResul
 }
 
 /** Returns when each phase of `round` starts if no further tap is made. */
-export function getPhaseStarts(round: SequenceRound): Record<SequencePhase, number> {
+function getPhaseStarts(round: SequenceRound): Record<SequencePhase, number> {
   'worklet';
   const cue = round.start.elapsedMs;
   const recall = cue + LEAD_IN_MS + round.tileIndexes.length * round.stepMs;
