@@ -59,8 +59,3 @@ export function deriveCompanion(sessions: readonly Session[]): CompanionProgress
     reachedMilestoneCount,
   };
 }
-
-/** Counts the sessions that the companion reacts to: all that were not abandoned. */
-export function countFinishedSessions(sessions: readonly Session[]): number {
-  return countWhere(sessions, (session) => session.status !== 'abandoned');
-}

@@ -62,6 +62,10 @@ export function Runner(props: RunnerProps): ReactNode {
     dispatch({ type: 'pause', nowMs: Date.now() });
   }
 
+  function resumeRun(): void {
+    dispatch({ type: 'resume', nowMs: Date.now() });
+  }
+
   function startTask(): void {
     dispatch({ type: 'startTask' });
     onTaskStart?.();
@@ -82,7 +86,7 @@ export function Runner(props: RunnerProps): ReactNode {
 
   const pauseControls: PauseControls = {
     getPausedMs: (nowMs) => getPausedMs(state, nowMs),
-    onResume: () => dispatch({ type: 'resume', nowMs: Date.now() }),
+    onResume: resumeRun,
     onAbandon() {
       allowLeaving();
       onAbandon();
@@ -93,7 +97,7 @@ export function Runner(props: RunnerProps): ReactNode {
     <ScreenFrame isImmersive>
       <ScreenHeader
         action={phase === 'paused' ? 'resume' : 'pause'}
-        onAction={phase === 'paused' ? pauseControls.onResume : pauseRun}
+        onAction={phase === 'paused' ? resumeRun : pauseRun}
         title={phase === 'countdown' ? undefined : DRILL_CONTENT[taskId].name}
         trailing={
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TASK_FONT_SCALE}>

@@ -10,6 +10,8 @@ import type { StorageStore } from './storageStore';
 export interface SessionState {
   /** Oldest first. Includes a session whose write has failed and awaits a retry. */
   sessions: readonly Session[];
+  /** How many sessions have finished since launch. The companion reacts when it rises. */
+  finishedSessionCount: number;
   /** Adds `session` to `sessions` at once, replacing by id. Resolves to whether it was stored. */
   saveSession: (session: Session, trials?: readonly TrialEvent[]) => Promise<boolean>;
   /** Stores `newSessions`. Rejects when a write fails; those stored before it are still added. */
@@ -30,10 +32,14 @@ export function createSessionStore(
 
   return createStore<SessionState>((set, get) => ({
     sessions: [],
+    finishedSessionCount: 0,
 
     saveSession(session, trials = []) {
       unsavedTrials.set(session.id, trials);
-      set({ sessions: upsertSession(get().sessions, session) });
+      set(({ sessions, finishedSessionCount }) => ({
+        sessions: upsertSession(sessions, session),
+        finishedSessionCount: finishedSessionCount + (session.status === 'abandoned' ? 0 : 1),
+      }));
       return storageStore.getState().runWrite(`session:${session.id}`, async () => {
         await repository.saveSessions([session], new Map([[session.id, trials]]));
         // A later save of the same session may have replaced `trials` during the write.
@@ -58,7 +64,7 @@ export function createSessionStore(
 
     resetToStoredSessions() {
       unsavedTrials.clear();
-      set({ sessions: repository.getStoredSessions() });
+      set({ sessions: repository.getStoredSessions(), finishedSessionCount: 0 });
     },
   }));
 }

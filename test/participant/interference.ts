@@ -5,7 +5,7 @@ export const PADS = { left: { x: 100, y: 600 }, right: { x: 290, y: 600 } };
 
 export const getArrowRows = () => getViews(/^arrows-/);
 
-export function readArrowRow(row) {
+function readArrowRow(row) {
   const [, congruence, direction] = row.props.testID.split('-');
   return { isCongruent: congruence === 'congruent', direction };
 }

@@ -3,7 +3,7 @@ import { tapSurface } from './touch';
 
 export const getRings = () => getViews(/^(closed|open)-ring$/);
 
-export const isClosedRing = (ring) => ring.props.testID === 'closed-ring';
+const isClosedRing = (ring) => ring.props.testID === 'closed-ring';
 
 export async function waitForClosedRing() {
   await waitForStimulus(getViews('closed-ring'));

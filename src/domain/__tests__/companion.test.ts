@@ -9,7 +9,7 @@ import {
   buildPracticeChallengeSession,
 } from '@test/builders';
 
-import { countFinishedSessions, deriveCompanion } from '../companion';
+import { deriveCompanion } from '../companion';
 
 const getClarity = (sessions) => deriveCompanion(sessions).clarity;
 const buildDailySessions = (count) =>
@@ -75,29 +75,5 @@ describe('clarity', () => {
 
   it('stops at 100', () => {
     expect(getClarity(createRange(30).map(() => buildAssessmentSession()))).toBe(100);
-  });
-});
-
-describe('countFinishedSessions', () => {
-  it('counts a session of every kind', () => {
-    const sessions = [
-      buildAssessmentSession(),
-      buildAssessmentSession({ kind: 'weekly' }),
-      buildDailySession(),
-      buildPracticeChallengeSession(),
-      buildDrillSession(),
-      buildCircuitSession(),
-      buildFocusSession(),
-    ];
-
-    expect(countFinishedSessions(sessions)).toBe(7);
-  });
-
-  it('counts a session that ended early', () => {
-    expect(countFinishedSessions([buildFocusSession({ status: 'ended_early' })])).toBe(1);
-  });
-
-  it('excludes an abandoned session', () => {
-    expect(countFinishedSessions([buildDailySession({ status: 'abandoned' })])).toBe(0);
   });
 });

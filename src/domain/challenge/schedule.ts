@@ -3,9 +3,9 @@ import { hashString } from '@/core/hash';
 import { interpolateLinear } from '@/core/math';
 import { createRandom } from '@/core/random';
 
+import { CELL_COUNT } from './records';
 import { LEAD_IN_MS } from '../tasks/schedule';
 import type { SignalWatchTrial } from '../tasks/signalWatch';
-import { CELL_COUNT } from './records';
 
 export const TRIALS_PER_CELL = 2;
 

@@ -13,7 +13,7 @@ const MAX_DIRECTION_RUN = 4;
 /** The two pads share this much of the bottom of the task's area, margins included. */
 export const PAD_AREA_HEIGHT_PT = 174;
 
-export const DIRECTIONS = ['left', 'right'] as const;
+const DIRECTIONS = ['left', 'right'] as const;
 
 export type Direction = (typeof DIRECTIONS)[number];
 

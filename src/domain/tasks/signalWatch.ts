@@ -1,10 +1,10 @@
 import { createRange, getItemAt } from '@/core/array';
 import { createRandom, type Random } from '@/core/random';
 
-import { MIN_REACTION_TIME_MS } from '../assessment/validity';
 import { matchTouches, type GradedTrial } from './matching';
 import { hasPauseBetween, type TaskRecording } from './recording';
 import { countFittingTrials, drawJitters, getLongestRun, type ScheduledTrial } from './schedule';
+import { MIN_REACTION_TIME_MS } from '../assessment/validity';
 
 /** Each block has the same share of decoys, so the thirds of an assessment are equally hard. */
 const BLOCK_LENGTH = 30;

@@ -16,14 +16,13 @@ import { getGreeting } from './greeting';
 import { IndexHero } from './IndexHero';
 import { NoIndexHero } from './NoIndexHero';
 import { SuggestedCircuitSection } from './SuggestedCircuitSection';
-import { useReactionCount } from './useReactionCount';
 import { WeeklyCard } from './WeeklyCard';
 
 export function HomeScreen(): ReactNode {
   const sessions = useSessionStore((state) => state.sessions);
   const now = useCurrentDate();
   const { formatLongDate } = useDateFormatter();
-  const reactionCount = useReactionCount();
+  const reactionCount = useSessionStore((state) => state.finishedSessionCount);
   const latestAssessment = findLatestValidAssessment(sessions, now);
 
   return (

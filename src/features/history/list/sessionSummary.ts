@@ -1,5 +1,3 @@
-import { sum } from 'simple-statistics';
-
 import {
   ASSESSMENT_NAMES,
   describeDelta,
@@ -8,13 +6,14 @@ import {
 import { CIRCUIT_LENGTH_NAMES, DRILL_CONTENT } from '@/components/content/drills';
 import { formatShortFocusTime } from '@/components/content/focus';
 import type { IconName } from '@/components/Icon';
-import { formatCount, formatPercent } from '@/core/format';
-import { getRatio } from '@/core/math';
+import { formatAccuracy } from '@/components/practice/formatAccuracy';
+import { formatCount } from '@/core/format';
 import type { AssessmentResult } from '@/domain/assessment/records';
 import { CELL_COUNT } from '@/domain/challenge/records';
 import { getFocusOutcome, type FocusSession } from '@/domain/focus/session';
 import { DRILL_CATEGORIES } from '@/domain/practice/catalog';
 import type { DrillRun } from '@/domain/practice/records';
+import { getMeanAccuracy } from '@/domain/practice/run';
 import type { AssessmentSession, ChallengeSession, Session, SessionOfKind } from '@/domain/session';
 import type { ColorName } from '@/theme/themes';
 
@@ -70,7 +69,7 @@ function summarizeDrill({ result }: SessionOfKind<'drill'>): SessionSummary {
     iconColor: DRILL_CATEGORIES[result.drillId],
     title: name,
     subtitle: `Drill · ${describeLevel(result)}`,
-    value: formatPercent(result.accuracy),
+    value: formatAccuracy(result.accuracy),
   };
 }
 
@@ -83,7 +82,7 @@ function summarizeCircuit({ status, result }: SessionOfKind<'circuit'>): Session
     title: `${CIRCUIT_LENGTH_NAMES[length]} circuit`,
     subtitle:
       status === 'completed' ? plannedDrills : `${runs.length} of ${plannedDrills} · ended early`,
-    value: formatPercent(getRatio(sum(runs.map((run) => run.accuracy)), runs.length)),
+    value: formatAccuracy(getMeanAccuracy(runs)),
   };
 }
 

@@ -6,7 +6,6 @@ import { Columns } from '@/components/Columns';
 import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { CELL_COUNT, type ChallengeResult } from '@/domain/challenge/records';
-import { spacing } from '@/theme/tokens';
 
 const MAX_CELL_SIZE = 56;
 
