@@ -44,9 +44,18 @@ export function isMounted(view) {
   }
 }
 
+/** Each access to `view.props` walks the React tree. The props keep a live link to the animation. */
+const cachedProps = new WeakMap();
+
+/** Returns the style of the animated `view` on this frame. */
+export function getFrameStyle(view) {
+  if (!cachedProps.has(view)) cachedProps.set(view, view.props);
+  return getAnimatedStyle({ props: cachedProps.get(view) });
+}
+
 /** Returns whether the animated `view` is drawn on this frame. */
 export function isShown(view) {
-  return isMounted(view) && getAnimatedStyle(view).opacity > 0;
+  return getFrameStyle(view).opacity > 0 && isMounted(view);
 }
 
 /** Lays out the task's area and waits for the intro card to give way to the task. */

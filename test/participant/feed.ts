@@ -1,8 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { FRAME_MS } from '../clock';
-import { getViews, isMounted, runFrames, waitForTaskStart, waitUntil } from './display';
+import {
+  getFrameStyle,
+  getViews,
+  isMounted,
+  runFrames,
+  waitForTaskStart,
+  waitUntil,
+} from './display';
 import { CENTER, tapSurface } from './touch';
 
 const RESPONSE_MS = 800;
@@ -18,7 +24,7 @@ function getPosts() {
   const height = StyleSheet.flatten(column.props.style).height / rows.length;
 
   return rows.map((row, index) => {
-    const getTop = () => index * height + getAnimatedStyle(column).transform[0].translateY;
+    const getTop = () => index * height + getFrameStyle(column).transform[0].translateY;
     return {
       index,
       variant: row.props.testID.replace('post-', ''),

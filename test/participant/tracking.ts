@@ -3,12 +3,18 @@ import { setImmediate as waitForImmediates } from 'node:timers/promises';
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { getViews, isMounted, runFrames, waitForTaskStart, waitUntil } from './display';
+import {
+  getFrameStyle,
+  getViews,
+  isMounted,
+  runFrames,
+  waitForTaskStart,
+  waitUntil,
+} from './display';
 
 export function getDotCenter(dot) {
-  const [{ translateX }, { translateY }] = getAnimatedStyle(dot).transform;
+  const [{ translateX }, { translateY }] = getFrameStyle(dot).transform;
   return { x: translateX, y: translateY };
 }
 
