@@ -71,7 +71,11 @@ export function getRunsInPlayOrder(sessions: readonly Session[], now: Date): Dri
 /** Derives the progress of `drillId` from the levels stored in `runs`. */
 export function deriveDrillProgress(runs: readonly DrillRun[], drillId: DrillId): DrillProgress {
   const drillRuns = runs.filter((run) => run.drillId === drillId);
-  const level = drillRuns.at(-1)?.levelAfter ?? MIN_LEVEL;
+  // A run that starts below the current level belongs to a history that a restore has merged.
+  const level = drillRuns.reduce(
+    (current, run) => (run.levelBefore < current ? current : run.levelAfter),
+    MIN_LEVEL,
+  );
   const highestLevel = drillRuns.reduce(
     (highest, run) => Math.max(highest, run.levelBefore, run.levelAfter),
     MIN_LEVEL,

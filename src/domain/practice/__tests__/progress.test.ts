@@ -75,6 +75,12 @@ describe('deriveDrillProgress', () => {
     });
   });
 
+  it('keeps a restored level over a later run on a fresh install', () => {
+    const runs = [buildDrillRun({ levelBefore: 3, levelAfter: 4 }), buildDrillRun()];
+
+    expect(deriveDrillProgress(runs, 'signal').level).toBe(4);
+  });
+
   it('counts a run whose predecessors are missing from the history', () => {
     const runs = [buildDrillRun({ levelBefore: 5, levelAfter: 5, accuracy: 0.9 })];
 
