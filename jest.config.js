@@ -2,16 +2,22 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const [untransformedPackagesPattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 
-/** These import nothing from React Native, so one preset covers them. */
-const PLATFORM_INDEPENDENT_PATTERN =
-  '<rootDir>/(src/(core|domain|data)|scripts|test/(faults|timeZones))/';
+const SOURCE_DIRECTORIES = ['src', 'test', 'dev', 'scripts', 'plugins'];
 
-function createProject(platform) {
+/** The Android preset repeats the acceptance checks and the code that can differ by platform. */
+const ANDROID_TEST_DIRECTORIES = [
+  'test/acceptance',
+  'src/services',
+  'src/hooks',
+  'src/runner/__tests__',
+];
+
+function createProject(platform, directories) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    roots: ['src', 'test', 'dev', 'scripts', 'plugins'].map((name) => `<rootDir>/${name}`),
-    testMatch: ['**/*.test.ts?(x)'],
+    roots: SOURCE_DIRECTORIES.map((name) => `<rootDir>/${name}`),
+    testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.ts?(x)`),
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
@@ -31,8 +37,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [
-    createProject('ios'),
-    { ...createProject('android'), testPathIgnorePatterns: [PLATFORM_INDEPENDENT_PATTERN] },
+    createProject('ios', SOURCE_DIRECTORIES),
+    createProject('android', ANDROID_TEST_DIRECTORIES),
   ],
   // The first screen test of a run also transforms the whole app.
   testTimeout: 180_000,
