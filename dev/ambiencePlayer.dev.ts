@@ -39,6 +39,7 @@ function createBrowserAmbiencePlayer(): AmbiencePlayer {
       source.stop(context.currentTime + Math.max(0, stopAtMs - Date.now()) / 1000);
     },
     stop,
+    release: stop,
     addInterruptionListener: () => () => undefined,
   };
 }

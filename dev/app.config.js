@@ -9,5 +9,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  plugins: [['expo-router', { sitemap: false }]],
   web: { favicon: require.resolve('./favicon.png') },
 };

@@ -24,6 +24,7 @@ export function createFakeAmbiencePlayer(): FakeAmbiencePlayer {
     stop() {
       playback = null;
     },
+    release: () => player.stop(),
     addInterruptionListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -18,8 +18,7 @@ interface LaunchOptions extends SeedData {
   isPro?: boolean;
 }
 
-/** Renders the real routes over `services` as they are, and waits for the first screen. */
-export async function renderApp(services: FakeServices, url = '/') {
+async function mountApp(services: FakeServices, url: string) {
   const { getPathname } = renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
@@ -27,7 +26,14 @@ export async function renderApp(services: FakeServices, url = '/') {
   installFrameClock();
   await advanceTime(0);
   await advanceTime(0);
-  return { services, getPathname };
+  return { getPathname };
+}
+
+/** Starts a new process over `services` as they are, and waits for the first screen. */
+export async function renderApp(services: FakeServices, url = '/') {
+  // The app keeps one set of stores for each Services object.
+  const processServices = { ...services };
+  return { services, processServices, ...(await mountApp(processServices, url)) };
 }
 
 /** Stores the given data for an onboarded user, then renders the app under a fake clock. */
@@ -56,6 +62,12 @@ export async function restartApp(services: FakeServices, url = '/') {
   return renderApp(services, url);
 }
 
+/** Mounts the app again within its process, as Android does when it recreates the Activity. */
+export function remountApp({ processServices }, url = '/') {
+  killApp();
+  return mountApp(processServices, url);
+}
+
 /** Reads what the next launch would load. */
 export function readStoredData(services: FakeServices) {
   return createRepository(services.storage).loadData();
@@ -75,6 +87,6 @@ export function pressButton(name: string | RegExp) {
 }
 
 export async function openTab(name: string) {
-  fireEvent.press(screen.getAllByLabelText(name).at(-1), {});
+  fireEvent.press(screen.getByTestId(`tab-${name}`), {});
   await advanceTime(0);
 }

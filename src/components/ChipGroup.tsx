@@ -3,18 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-/** A single choice among Chips, which fill the row and wrap when they do not fit. */
+/** A single choice among Chips, which fill the row. */
 export function ChipGroup({
   accessibilityLabel,
+  canWrap = true,
   children,
-}: PropsWithChildren<{ accessibilityLabel: string }>): ReactNode {
+}: PropsWithChildren<{ accessibilityLabel: string; canWrap?: boolean }>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.group, canWrap && styles.wrapping]}
+    >
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  group: { flexDirection: 'row', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
 });

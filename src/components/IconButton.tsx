@@ -10,14 +10,21 @@ import { Touchable } from './Touchable';
 interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function IconButton({ icon, accessibilityLabel, onPress }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  isDisabled,
+  onPress,
+}: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors.surfaceVariant }]}
     >

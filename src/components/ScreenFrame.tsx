@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { NavigationBar } from 'expo-navigation-bar';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -27,12 +28,14 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const theme = isImmersive ? immersiveTheme : appearanceTheme;
+  const barIconStyle = theme.isDark ? 'light' : 'dark';
   const insetStyle = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
 
   return (
     <ThemeContext value={theme}>
       <View style={[styles.fill, { backgroundColor: theme.colors.background }]}>
-        {isFocused && <StatusBar style={theme.isDark ? 'light' : 'dark'} />}
+        {isFocused && <StatusBar style={barIconStyle} />}
+        {isFocused && <NavigationBar style={barIconStyle} />}
         {isImmersive && (
           <LinearGradient colors={gradients.immersive} style={StyleSheet.absoluteFill} />
         )}

@@ -13,13 +13,13 @@ const ACTION_BUTTONS = {
   close: { icon: 'close', accessibilityLabel: 'Close' },
   minimize: { icon: 'chevron-down', accessibilityLabel: 'Minimise' },
   pause: { icon: 'pause', accessibilityLabel: 'Pause' },
-  resume: { icon: 'play', accessibilityLabel: 'Continue' },
 } satisfies Record<string, { icon: IconName; accessibilityLabel: string }>;
 
 interface ScreenHeaderProps {
   action: keyof typeof ACTION_BUTTONS;
   /** Closes the screen by default. */
   onAction?: () => void;
+  isActionDisabled?: boolean;
   title?: string;
   trailing?: ReactNode;
 }
@@ -27,12 +27,13 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   action,
   onAction = closeScreen,
+  isActionDisabled,
   title,
   trailing,
 }: ScreenHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <IconButton {...ACTION_BUTTONS[action]} onPress={onAction} />
+      <IconButton {...ACTION_BUTTONS[action]} isDisabled={isActionDisabled} onPress={onAction} />
       <View style={styles.title}>
         {title !== undefined && (
           <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>

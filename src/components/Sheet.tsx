@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +37,10 @@ export function Sheet({ title, icon, iconColor, onClose, children }: SheetProps)
   useEffect(() => {
     offset.set(withTiming(0, SLIDE_TIMING));
   }, [offset]);
+
+  // A Modal would otherwise stay above a screen that opens over its own.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <Modal

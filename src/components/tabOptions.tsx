@@ -17,7 +17,7 @@ export function createTabOptions(
   return {
     title,
     headerShown: false,
-    tabBarAccessibilityLabel: title,
+    tabBarButtonTestID: `tab-${title}`,
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarAllowFontScaling: false,

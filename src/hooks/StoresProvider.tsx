@@ -1,19 +1,23 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
-import { loadStores, refreshStores } from '@/state/lifecycle';
+import { getStores, loadStores, refreshStores } from '@/state/lifecycle';
 import { useServices } from '@/state/ServicesContext';
-import { createStores } from '@/state/stores';
 import { StoresContext } from '@/state/StoresContext';
 
 import { useOnForeground } from './useOnForeground';
 
-/** Creates the stores, loads them at launch and refreshes them on each return to the foreground. */
+/** Loads the stores at launch and refreshes them on each return to the foreground. */
 export function StoresProvider({ children }: PropsWithChildren): ReactNode {
-  const services = useServices();
-  const [stores] = useState(() => createStores(services));
+  const stores = getStores(useServices());
 
   useEffect(() => {
-    void loadStores(stores);
+    if (stores.storageStore.getState().isLoaded) {
+      refreshStores(stores);
+    } else {
+      void loadStores(stores);
+    }
+    // After a swipe from Android's Recents, the sound would continue without any control.
+    return () => stores.focusStore.getState().releaseAmbience();
   }, [stores]);
   useOnForeground(() => refreshStores(stores));
 

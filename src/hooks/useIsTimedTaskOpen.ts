@@ -1,8 +1,15 @@
-import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
-const TIMED_TASK_PATH_PATTERN = /^\/(assessment|challenge|daily|drill|circuit)(\/|$)/;
+import { useStores } from '@/state/StoresContext';
 
-/** Returns whether the current route hosts a timed task, which no other screen may cover. */
+/** Returns whether a timed task is in progress, which no other screen may cover. */
 export function useIsTimedTaskOpen(): boolean {
-  return TIMED_TASK_PATH_PATTERN.test(usePathname());
+  return useStore(useStores().runStore, ({ runCount }) => runCount > 0);
+}
+
+/** Marks a timed task as in progress while the calling component is mounted. */
+export function useRegisterTimedTask(): void {
+  const { runStore } = useStores();
+  useEffect(() => runStore.getState().registerRun(), [runStore]);
 }

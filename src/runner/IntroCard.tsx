@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xxl,
     padding: spacing.lg,
+    pointerEvents: 'none',
   },
   text: { gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useReducer, useState, type ReactNode } from 'react';
+import { useCallback, useReducer, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -11,6 +11,7 @@ import { getItemAt } from '@/core/array';
 import type { Size } from '@/core/math';
 import type { DrillId } from '@/domain/practice/records';
 import type { TaskOutcome } from '@/domain/tasks/recording';
+import { useRegisterTimedTask } from '@/hooks/useIsTimedTaskOpen';
 
 import { IntroCard } from './IntroCard';
 import type { PauseControls } from './PausePanel';
@@ -51,20 +52,15 @@ export function Runner(props: RunnerProps): ReactNode {
   const [outcome, setOutcome] = useState<TaskOutcome>({ trials: [], responsePoints: [] });
   const [size, setSize] = useState<Size>(useWindowDimensions());
   const progress = useSharedValue(0);
-  const allowLeaving = useInterruptions(pauseRun);
+  const pauseRun = useCallback(() => dispatch({ type: 'pause', nowMs: Date.now() }), []);
+  const resumeRun = useCallback(() => dispatch({ type: 'resume', nowMs: Date.now() }), []);
+  const allowRemoval = useInterruptions(pauseRun);
+  useRegisterTimedTask();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const { stepIndex, phase } = state;
   const { taskId, caption, renderTask } = getItemAt(steps, stepIndex);
   const isRunning = phase === 'running';
-
-  function pauseRun(): void {
-    dispatch({ type: 'pause', nowMs: Date.now() });
-  }
-
-  function resumeRun(): void {
-    dispatch({ type: 'resume', nowMs: Date.now() });
-  }
 
   function startTask(): void {
     dispatch({ type: 'startTask' });
@@ -75,7 +71,7 @@ export function Runner(props: RunnerProps): ReactNode {
     const trials = [...outcome.trials, ...taskOutcome.trials];
     const responsePoints = [...outcome.responsePoints, ...taskOutcome.responsePoints];
     if (stepIndex === steps.length - 1) {
-      allowLeaving();
+      allowRemoval();
       onFinish({ trials, responsePoints, pausedMs: state.pausedMs });
       return;
     }
@@ -88,7 +84,7 @@ export function Runner(props: RunnerProps): ReactNode {
     getPausedMs: (nowMs) => getPausedMs(state, nowMs),
     onResume: resumeRun,
     onAbandon() {
-      allowLeaving();
+      allowRemoval();
       onAbandon();
     },
   };
@@ -96,8 +92,9 @@ export function Runner(props: RunnerProps): ReactNode {
   return (
     <ScreenFrame isImmersive>
       <ScreenHeader
-        action={phase === 'paused' ? 'resume' : 'pause'}
-        onAction={phase === 'paused' ? resumeRun : pauseRun}
+        action="pause"
+        onAction={pauseRun}
+        isActionDisabled={phase === 'paused'}
         title={phase === 'countdown' ? undefined : DRILL_CONTENT[taskId].name}
         trailing={
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TASK_FONT_SCALE}>
@@ -114,7 +111,11 @@ export function Runner(props: RunnerProps): ReactNode {
         <View
           key={stepIndex}
           aria-hidden={!isRunning}
-          style={[StyleSheet.absoluteFill, !isRunning && styles.hidden]}
+          style={[
+            StyleSheet.absoluteFill,
+            !isRunning && styles.hidden,
+            phase === 'paused' && styles.paused,
+          ]}
         >
           {renderTask({ size, isRunning, progress, onFinish: finishTask })}
         </View>
@@ -127,5 +128,8 @@ export function Runner(props: RunnerProps): ReactNode {
 
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  // Still takes touches: Android sends each later finger to the view that took the first, so a thumb
+  // that rests on the screen during the countdown must land on the task.
+  hidden: { opacity: 0 },
+  paused: { pointerEvents: 'none' },
 });

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState, Platform } from 'react-native';
+
+import { useRemovalGuard } from '@/hooks/useRemovalGuard';
 
 /**
  * Calls `listener` when the app or the screen loses focus, and in place of navigating back. Returns
@@ -9,17 +10,9 @@ import { AppState, Platform } from 'react-native';
  */
 export function useInterruptions(listener: () => void): () => void {
   const navigation = useNavigation();
-  const canLeaveRef = useRef(false);
+  const { allowRemoval, isRemovalAllowed } = useRemovalGuard(true, listener);
   const onInterrupt = useEffectEvent(() => {
-    if (!canLeaveRef.current) listener();
-  });
-
-  usePreventRemove(true, ({ data }) => {
-    if (canLeaveRef.current) {
-      navigation.dispatch(data.action);
-    } else {
-      listener();
-    }
+    if (!isRemovalAllowed()) listener();
   });
 
   useEffect(() => {
@@ -45,7 +38,5 @@ export function useInterruptions(listener: () => void): () => void {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
-  return () => {
-    canLeaveRef.current = true;
-  };
+  return allowRemoval;
 }

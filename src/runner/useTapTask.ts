@@ -15,8 +15,6 @@ interface TapTaskOptions<Trial> extends Omit<TaskProps, 'size'> {
   taskId: DrillId;
   /** Must keep its identity between renders. */
   trials: readonly Trial[];
-  /** The end of the last window by default. */
-  durationMs?: number;
   /** The one source of both live feedback and the outcome. */
   gradeTrials: (recording: TaskRecording) => GradedTrial<Trial>[];
   /** Without feedback, each touch is only acknowledged with a light haptic. */
@@ -40,7 +38,7 @@ interface TapTask<Trial> {
 export function useTapTask<Trial extends ScheduledTrial & { stimulusType: string }>(
   options: TapTaskOptions<Trial>,
 ): TapTask<Trial> {
-  const { taskId, trials, durationMs, isRunning, progress, gradeTrials, hasFeedback } = options;
+  const { taskId, trials, isRunning, progress, gradeTrials, hasFeedback } = options;
   const feedback = useFeedback();
   const answeredTrialIndex = useSharedValue(NO_TRIAL_INDEX);
 
@@ -59,7 +57,6 @@ export function useTapTask<Trial extends ScheduledTrial & { stimulusType: string
 
   const { clock, recordTouch } = useTaskRecorder({
     trials,
-    durationMs,
     isRunning,
     progress,
     isTrialAnswered: options.isContinuous ? undefined : isTrialAnswered,
@@ -69,6 +66,7 @@ export function useTapTask<Trial extends ScheduledTrial & { stimulusType: string
   });
 
   function handleTouch(touch: TouchSample): GradedTrial<Trial> | undefined {
+    if (!isRunning) return undefined;
     const graded = gradeTrials(recordTouch(touch)).find(({ response }) => response === touch);
     if (graded) answeredTrialIndex.set(graded.presentation.trialIndex);
 

@@ -21,6 +21,7 @@ interface FocusAmbience {
   /** Plays the ambience of `activeFocus` until its end time, or stops playback. */
   syncPlayback: (activeFocus: ActiveFocus | null, status: AmbienceStatus) => void;
   playPreview: (ambience: Ambience) => void;
+  releasePlayer: () => void;
 }
 
 export function createFocusAmbience(options: FocusAmbienceOptions): FocusAmbience {
@@ -58,5 +59,9 @@ export function createFocusAmbience(options: FocusAmbienceOptions): FocusAmbienc
       }
     },
     playPreview: (ambience) => void playAmbience(ambience, Date.now() + PREVIEW_DURATION_MS),
+    releasePlayer() {
+      player.release();
+      repostCountdown();
+    },
   };
 }

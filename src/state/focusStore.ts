@@ -38,6 +38,8 @@ export interface FocusState extends FocusNotificationState {
   /** Ends the session like `endFocus`, but leaves the alert for the system to deliver. */
   endFocusInBackground: () => Promise<void>;
   toggleAmbience: () => void;
+  /** Turns the ambience off and frees its player. The countdown continues. */
+  releaseAmbience: () => void;
   /** Plays `ambience` for a few seconds; `none` stops a preview. Ignored during a session. */
   previewAmbience: (ambience: Ambience) => void;
   acknowledgeFinishedSession: () => void;
@@ -153,6 +155,11 @@ export function createFocusStore(
       toggleAmbience() {
         set({ ambienceStatus: get().ambienceStatus === 'on' ? 'off' : 'on' });
         ambience.syncPlayback(get().activeFocus, get().ambienceStatus);
+      },
+
+      releaseAmbience() {
+        set({ ambienceStatus: 'off' });
+        ambience.releasePlayer();
       },
 
       previewAmbience(previewedAmbience) {

@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createFocusStore, type FocusStore } from './focusStore';
 import { createReminderStore, type ReminderStore } from './reminderStore';
+import { createRunStore, type RunStore } from './runStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createStorageStore, type StorageStore } from './storageStore';
@@ -17,6 +18,7 @@ export interface Stores {
   focusStore: FocusStore;
   reminderStore: ReminderStore;
   userDataStore: UserDataStore;
+  runStore: RunStore;
 }
 
 export function createStores(services: Services): Stores {
@@ -39,5 +41,6 @@ export function createStores(services: Services): Stores {
     focusStore,
     reminderStore,
     userDataStore,
+    runStore: createRunStore(),
   };
 }

@@ -1,7 +1,8 @@
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { closeScreen, showFinishedSession } from '@/components/navigation';
-import { createUnfinishedDaily } from '@/domain/challenge/daily';
+import { createUnfinishedDaily, findDailySession } from '@/domain/challenge/daily';
 import { completeSession, type SessionStart } from '@/domain/session';
 import type { TaskOutcome } from '@/domain/tasks/recording';
 import { PausePanel } from '@/runner/PausePanel';
@@ -15,6 +16,9 @@ export function DailyChallengeRun({ start }: { start: SessionStart }): ReactNode
   const saveSession = useSessionStore((state) => state.saveSession);
   const [isAttemptUsed, setIsAttemptUsed] = useState(false);
   const unplayedSession = createUnfinishedDaily(start, []);
+  const storedSessionId = useSessionStore(
+    (state) => findDailySession(state.sessions, unplayedSession.result.dateKey)?.id ?? start.id,
+  );
 
   function saveAttempt(): void {
     if (isAttemptUsed) return;
@@ -32,6 +36,8 @@ export function DailyChallengeRun({ start }: { start: SessionStart }): ReactNode
     showFinishedSession(start.id);
   }
 
+  // A link can open a second copy of the challenge while this one is still counting down.
+  if (storedSessionId !== start.id) return <Redirect href={`/session/${storedSessionId}`} />;
   return (
     <Runner
       steps={[createChallengeStep('Daily', unplayedSession.result.seed, saveProgress)]}

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -40,6 +40,8 @@ function useCompletionTimer(isEnabled: boolean): void {
 
 function useResultNavigation(isEnabled: boolean): void {
   const pathname = usePathname();
+  // The result of another session and the outcome of a purchase must be seen first.
+  const isDeferred = useGlobalSearchParams().justFinished === 'true' || pathname === '/paywall';
   const sessionId = useFocusStore((state) => state.finishedSessionId);
   const acknowledgeFinishedSession = useFocusStore((state) => state.acknowledgeFinishedSession);
 
@@ -49,10 +51,10 @@ function useResultNavigation(isEnabled: boolean): void {
       acknowledgeFinishedSession();
     } else if (pathname === COUNTDOWN_PATH) {
       showFinishedSession(sessionId);
-    } else {
+    } else if (!isDeferred) {
       router.push({ pathname: '/session/[id]', params: { id: sessionId, justFinished: 'true' } });
     }
-  }, [isEnabled, pathname, sessionId, acknowledgeFinishedSession]);
+  }, [isEnabled, isDeferred, pathname, sessionId, acknowledgeFinishedSession]);
 }
 
 /**

@@ -1,11 +1,12 @@
-import { Redirect, type Href } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { Redirect, useFocusEffect, type Href } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Companion } from '@/components/companion/Companion';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { closeScreen } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { clamp } from '@/core/math';
@@ -18,7 +19,7 @@ const TEXT_AND_BUTTONS_HEIGHT = 580;
 export function OnboardingScreen(): ReactNode {
   const onboarded = useSettingsStore((state) => state.settings.onboarded);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const [destination, setDestination] = useState<Href>('/');
+  const [destination, setDestination] = useState<Href | null>(null);
   const { height } = useWindowDimensions();
   const isShortScreen = height < TEXT_AND_BUTTONS_HEIGHT;
 
@@ -27,7 +28,14 @@ export function OnboardingScreen(): ReactNode {
     void updateSettings({ onboarded: true });
   }
 
-  if (onboarded) return <Redirect href={destination} withAnchor />;
+  // A link can open this screen after onboarding.
+  useFocusEffect(
+    useCallback(() => {
+      if (onboarded && !destination) closeScreen();
+    }, [onboarded, destination]),
+  );
+
+  if (onboarded) return destination && <Redirect href={destination} withAnchor />;
   return (
     <Screen
       isImmersive

@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -17,6 +15,7 @@ import type { CircuitPlan } from '@/domain/practice/circuit';
 import { deriveDrillProgress } from '@/domain/practice/progress';
 import type { DrillRun } from '@/domain/practice/records';
 import { useDrillRuns } from '@/hooks/useDrillRuns';
+import { useRemovalGuard } from '@/hooks/useRemovalGuard';
 import { RunnerProgress } from '@/runner/RunnerProgress';
 import { MAX_TASK_FONT_SCALE } from '@/runner/TaskHint';
 import { spacing } from '@/theme/tokens';
@@ -39,7 +38,6 @@ export function CircuitInterstitial({
   onStart,
   onEnd,
 }: CircuitInterstitialProps): ReactNode {
-  const navigation = useNavigation();
   const allRuns = useDrillRuns();
   const nextDrillProgress = useSharedValue(0);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
@@ -48,16 +46,11 @@ export function CircuitInterstitial({
   const { drillId, level } = deriveDrillProgress(allRuns, getItemAt(plan.drillIds, runs.length));
 
   // A circuit cannot be resumed, so Close, Android's back button and the iOS swipe ask first.
-  usePreventRemove(runs.length > 0, ({ data }) => {
-    if (data.action.type === 'REPLACE') {
-      navigation.dispatch(data.action);
-    } else {
-      setIsConfirmingEnd(true);
-    }
-  });
+  const { allowRemoval } = useRemovalGuard(runs.length > 0, () => setIsConfirmingEnd(true));
 
   function confirmEnd(): void {
     setIsConfirmingEnd(false);
+    allowRemoval();
     onEnd();
   }
 

@@ -7,6 +7,7 @@ import { createCircuitSession, type CircuitPlan } from '@/domain/practice/circui
 import type { DrillRun } from '@/domain/practice/records';
 import type { SessionStart } from '@/domain/session';
 import type { TrialEvent } from '@/domain/trial';
+import { useRegisterTimedTask } from '@/hooks/useIsTimedTaskOpen';
 import { useSessionStore } from '@/state/StoresContext';
 
 import { CircuitInterstitial } from './CircuitInterstitial';
@@ -20,6 +21,7 @@ interface CircuitRunProps {
 /** Plays the drills of `plan` and saves the circuit's one session after each. */
 export function CircuitRun({ start, plan }: CircuitRunProps): ReactNode {
   const saveSession = useSessionStore((state) => state.saveSession);
+  useRegisterTimedTask();
   const [runs, setRuns] = useState<DrillRun[]>([]);
   const [trials, setTrials] = useState<TrialEvent[]>([]);
   const [isPlaying, setIsPlaying] = useState(false);

@@ -34,6 +34,7 @@ it('opens the countdown from its notification', async () => {
 
 it('ignores a press during a timed task', async () => {
   const app = await launchApp({ url: '/assessment' });
+  await pressButton('Begin test');
 
   await pressNotification(app, 'dailyReminder');
 

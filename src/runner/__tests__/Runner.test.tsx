@@ -68,6 +68,15 @@ it('stays paused when the intro card was interrupted', async () => {
   expect(screen.getByText('Challenge paused')).toBeOnTheScreen();
 });
 
+it('stays paused after a second press of the pause button', async () => {
+  await playToFirstRing();
+
+  await pressButton('Pause');
+  await pressButton('Pause');
+
+  expect(screen.getByText('Challenge paused')).toBeOnTheScreen();
+});
+
 it('counts down from 3 before resuming', async () => {
   await playToFirstRing();
 

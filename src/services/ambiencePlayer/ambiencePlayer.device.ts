@@ -19,7 +19,7 @@ interface Playback {
 export function createDeviceAmbiencePlayer(): AmbiencePlayer {
   const interruptionListeners = new Set<() => void>();
   // Created at the first `play`: on Android it starts a service, which a background launch may not.
-  // Never released, because the service then cancels all of the app's notifications.
+  // Kept between playbacks, because at its release the service cancels all notifications.
   let player: LoopingPlayer | null = null;
   let playback: Playback | null = null;
   let silenceTimeout: { expiresAtMs: number; timerId: ReturnType<typeof setTimeout> } | null = null;
@@ -119,6 +119,11 @@ export function createDeviceAmbiencePlayer(): AmbiencePlayer {
       });
     },
     stop,
+    release() {
+      stop();
+      player?.release();
+      player = null;
+    },
     addInterruptionListener(listener) {
       interruptionListeners.add(listener);
       return () => interruptionListeners.delete(listener);

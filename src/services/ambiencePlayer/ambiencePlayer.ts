@@ -11,6 +11,8 @@ export interface AmbiencePlayer {
   play: (sound: AmbienceSound, stopAtMs: number) => Promise<void>;
   /** Stops playback and cancels a pending `play`, which then resolves. Never throws. */
   stop: () => void;
+  /** Stops and frees the native player. On Android this cancels all of the app's notifications. */
+  release: () => void;
   /**
    * Reports that the system stopped playback, as it does when audio focus is lost. Playback then
    * stays off until the next `play`. Returns an unsubscribe function.

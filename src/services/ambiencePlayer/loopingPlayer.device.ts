@@ -14,6 +14,7 @@ export interface LoopingPlayer {
   load: (source: VideoSource) => Promise<unknown>;
   play: () => void;
   pause: () => void;
+  release: () => void;
 }
 
 function createAudioPlayer(): VideoPlayer {
@@ -37,6 +38,7 @@ function createAndroidPlayer(): LoopingPlayer {
     load: (source) => mainPlayer.replaceAsync(source),
     play: () => mainPlayer.play(),
     pause: () => mainPlayer.pause(),
+    release: () => mainPlayer.release(),
   };
 }
 
@@ -95,6 +97,10 @@ function createIosPlayer(): LoopingPlayer {
       mainPlayer.pause();
       mainPlayer.showNowPlayingNotification = false;
       endCrossfade();
+    },
+    release() {
+      mainPlayer.release();
+      secondaryPlayer.release();
     },
   };
 }

@@ -33,6 +33,8 @@ async function openTimedTask() {
   await pressButton('Minimise');
   await openTab('History');
   await runAction(() => router.push('/assessment'));
+  await pressButton('Begin test');
+  await advanceTime(3000);
 }
 
 const queryCompletionTitle = () => screen.queryByRole('heading', { name: '25 minutes, done' });
@@ -110,7 +112,7 @@ describe('during a timed task', () => {
     await suspendApp(30 * MINUTE_MS);
     expect(app.getPathname()).toBe('/assessment');
 
-    await runAction(() => router.back());
+    await pressButton('Abandon');
     expect(queryCompletionTitle()).toBeOnTheScreen();
   });
 

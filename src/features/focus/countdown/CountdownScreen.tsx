@@ -14,15 +14,16 @@ import { CountdownControls } from './CountdownControls';
 import { NotificationNotice } from './NotificationNotice';
 
 export function CountdownScreen(): ReactNode {
-  const { focusStore } = useStores();
+  const { focusStore, runStore } = useStores();
   const activeFocus = useFocusStore((state) => state.activeFocus);
 
-  // A leftover lock-screen countdown can open this screen after its session has ended.
+  // The lock-screen countdown can open this screen after its session, or during a timed task.
   useFocusEffect(
     useCallback(() => {
       const state = focusStore.getState();
-      if (state.activeFocus === null && state.finishedSessionId === null) closeScreen();
-    }, [focusStore]),
+      const hasNoSession = state.activeFocus === null && state.finishedSessionId === null;
+      if (hasNoSession || runStore.getState().runCount > 0) closeScreen();
+    }, [focusStore, runStore]),
   );
 
   if (!activeFocus) return <ScreenFrame isImmersive>{null}</ScreenFrame>;

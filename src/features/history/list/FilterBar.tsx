@@ -22,7 +22,7 @@ export function FilterBar({ selectedFilter, onSelect }: FilterBarProps): ReactNo
       contentContainerStyle={styles.scrollContent}
     >
       <View style={styles.row}>
-        <ChipGroup accessibilityLabel="Filter sessions">
+        <ChipGroup accessibilityLabel="Filter sessions" canWrap={false}>
           {HISTORY_FILTERS.map((filter) => (
             <Chip
               key={filter}

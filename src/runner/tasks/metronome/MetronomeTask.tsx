@@ -45,7 +45,7 @@ export function MetronomeTask({ level, isRunning, progress, onFinish }: DrillPro
     progress,
     onEnd(recording) {
       const trials = gradeMetronome(beats, recording, toleranceMs);
-      onFinish({ trials, responsePoints: [...recording.touches] });
+      onFinish({ trials, responsePoints: [] });
     },
   });
   const recentIntervals = useSharedValue<TapInterval[]>([]);
@@ -57,6 +57,7 @@ export function MetronomeTask({ level, isRunning, progress, onFinish }: DrillPro
   }));
 
   function handleTap(touch: TouchSample): void {
+    if (!isRunning) return;
     const interval = findClosedInterval(recordTouch(touch), touch, toleranceMs);
     recentIntervals.set((intervals) =>
       interval ? [interval, ...intervals].slice(0, GAUGE_MARKER_COUNT) : [],

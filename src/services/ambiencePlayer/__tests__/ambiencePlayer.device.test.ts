@@ -172,3 +172,18 @@ describe('an interruption', () => {
     expect(onInterruption).not.toHaveBeenCalled();
   });
 });
+
+describe('release', () => {
+  it('frees the native player', async () => {
+    const { player, videoPlayer } = await startPlayback();
+    player.release();
+    expect(videoPlayer.release).toHaveBeenCalledTimes(1);
+  });
+
+  it('makes the next play use a new native player', async () => {
+    const { player, videoPlayer } = await startPlayback();
+    player.release();
+    await player.play('rain', STOP_AT_MS);
+    expect(videoPlayer.play).toHaveBeenCalledTimes(1);
+  });
+});

@@ -12,6 +12,7 @@ class FakeVideoPlayer extends EventEmitter {
   timeUpdateEventInterval = 0;
   replaceAsync = jest.fn(async () => {});
   play = jest.fn(() => this.setPlaying(true));
+  release = jest.fn();
   pause = jest.fn(() => this.setPlaying(false));
 
   setPlaying(isPlaying: boolean) {
