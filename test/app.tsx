@@ -15,7 +15,7 @@ interface LaunchOptions extends SeedData {
   now?: Date;
   services?: FakeServices;
   /** Starts with an active subscription, both in the store and in the cache. */
-  isPro?: boolean;
+  hasPro?: boolean;
 }
 
 async function mountApp(services: FakeServices, url: string) {
@@ -38,9 +38,9 @@ export async function renderApp(services: FakeServices, url = '/') {
 
 /** Stores the given data for an onboarded user, then renders the app under a fake clock. */
 export async function launchApp(options: LaunchOptions = {}) {
-  const { url, now = NOW, services = createFakeServices(), isPro = false, ...seedData } = options;
+  const { url, now = NOW, services = createFakeServices(), hasPro = false, ...seedData } = options;
   jest.useFakeTimers({ now });
-  if (isPro) {
+  if (hasPro) {
     services.billing.activateSubscription();
     const storeEntitlement = await services.billing.getEntitlement();
     seedData.entitlement = { ...storeEntitlement, lastCheckedAt: toTimestamp(now) };

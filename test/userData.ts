@@ -1,4 +1,4 @@
-import { formatBackup, parseBackup } from '@/data/backup';
+import { formatBackup, parseBackupText } from '@/data/backup';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { loadStores } from '@/state/lifecycle';
 import { createStores } from '@/state/stores';
@@ -55,7 +55,7 @@ export async function relaunchStores(services: FakeServices) {
     getReminderState: stores.reminderStore.getState,
     getUserDataState: stores.userDataStore.getState,
     exportFile,
-    exportBackup: async () => parseBackup((await exportFile('shareBackup')).text).backup,
+    exportBackup: async () => parseBackupText((await exportFile('shareBackup')).text).backup,
   };
 }
 

@@ -39,7 +39,7 @@ export type Backup = Omit<v.InferOutput<typeof backupSchema>, 'version'>;
 export type BackupRejection =
   | {
       status: 'rejected';
-      reason: 'oversized' | 'empty' | 'invalidJson' | 'foreign' | 'newerVersion';
+      reason: 'oversized' | 'empty' | 'invalidJson' | 'unknownFormat' | 'newerVersion';
     }
   /** `path` locates the first invalid value, such as `sessions.3.result.index`. */
   | { status: 'rejected'; reason: 'invalidValue'; path: string };
@@ -52,7 +52,7 @@ export function formatBackup(backup: Backup): string {
 }
 
 /** Validates all of `fileText`. Unknown fields, such as an entitlement, are dropped. */
-export function parseBackup(fileText: string): BackupParseResult {
+export function parseBackupText(fileText: string): BackupParseResult {
   // `trim` also removes a byte-order mark.
   const text = fileText.trim();
   if (text === '') return { status: 'rejected', reason: 'empty' };
@@ -61,7 +61,7 @@ export function parseBackup(fileText: string): BackupParseResult {
   if (json === undefined && text.includes(`"${BACKUP_FORMAT}"`)) {
     return { status: 'rejected', reason: 'invalidJson' };
   }
-  if (!v.is(headerSchema, json)) return { status: 'rejected', reason: 'foreign' };
+  if (!v.is(headerSchema, json)) return { status: 'rejected', reason: 'unknownFormat' };
   if (typeof json.version === 'number' && json.version > BACKUP_VERSION) {
     return { status: 'rejected', reason: 'newerVersion' };
   }
@@ -83,5 +83,5 @@ export async function readBackupFile(file: PickedFile): Promise<BackupParseResul
   if (file.sizeBytes > MAX_BACKUP_SIZE_MB * BYTES_PER_MB) {
     return { status: 'rejected', reason: 'oversized' };
   }
-  return parseBackup(await file.readText());
+  return parseBackupText(await file.readText());
 }

@@ -63,7 +63,7 @@ export function createFocusStore(
   { services, repository, storageStore, sessionStore }: StoreDependencies,
   entitlementStore: EntitlementStore,
 ): FocusStore {
-  function isPro(): boolean {
+  function hasPro(): boolean {
     const { entitlement } = entitlementStore.getState();
     return entitlement !== null && hasProAccess(entitlement, new Date());
   }
@@ -127,7 +127,7 @@ export function createFocusStore(
       startFocus(plan) {
         if (get().activeFocus) return 'running';
         if (getTaskNameError(plan.taskName)) return 'invalidTaskName';
-        if (isProLength(plan.plannedMin) && !isPro()) return 'proRequired';
+        if (isProLength(plan.plannedMin) && !hasPro()) return 'proRequired';
 
         const activeFocus = createActiveFocus(services.createId(), plan, getNowMs());
         set({ ambienceStatus: 'on', recoveredSession: null });

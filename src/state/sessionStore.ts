@@ -10,8 +10,8 @@ import type { StorageStore } from './storageStore';
 export interface SessionState {
   /** Oldest first. Includes a session whose write has failed and awaits a retry. */
   sessions: readonly Session[];
-  /** How many sessions have finished since launch. The companion reacts when it rises. */
-  finishedSessionCount: number;
+  /** Saves since launch, except those of an abandoned run. The companion reacts when it rises. */
+  savedResultCount: number;
   /** Adds `session` to `sessions` at once, replacing by id. Resolves to whether it was stored. */
   saveSession: (session: Session, trials?: readonly TrialEvent[]) => Promise<boolean>;
   /** Stores `newSessions`. Rejects when a write fails; those stored before it are still added. */
@@ -32,13 +32,13 @@ export function createSessionStore(
 
   return createStore<SessionState>((set, get) => ({
     sessions: [],
-    finishedSessionCount: 0,
+    savedResultCount: 0,
 
     saveSession(session, trials = []) {
       unsavedTrials.set(session.id, trials);
-      set(({ sessions, finishedSessionCount }) => ({
+      set(({ sessions, savedResultCount }) => ({
         sessions: upsertSession(sessions, session),
-        finishedSessionCount: finishedSessionCount + (session.status === 'abandoned' ? 0 : 1),
+        savedResultCount: savedResultCount + (session.status === 'abandoned' ? 0 : 1),
       }));
       return storageStore.getState().runWrite(`session:${session.id}`, async () => {
         await repository.saveSessions([session], new Map([[session.id, trials]]));
@@ -64,7 +64,7 @@ export function createSessionStore(
 
     resetToStoredSessions() {
       unsavedTrials.clear();
-      set({ sessions: repository.getStoredSessions(), finishedSessionCount: 0 });
+      set({ sessions: repository.getStoredSessions(), savedResultCount: 0 });
     },
   }));
 }

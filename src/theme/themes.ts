@@ -1,4 +1,4 @@
-const lightColors = {
+const LIGHT_PALETTE = {
   background: '#F5F5FB',
   surface: '#FFFFFF',
   surfaceVariant: '#ECEDF7',
@@ -27,7 +27,7 @@ const lightColors = {
   tracking: '#1270BD',
 };
 
-export type ColorName = keyof typeof lightColors;
+export type ColorName = keyof typeof LIGHT_PALETTE;
 
 export interface Theme {
   isDark: boolean;
@@ -38,7 +38,7 @@ export interface Theme {
 
 export const lightTheme: Theme = {
   isDark: false,
-  colors: lightColors,
+  colors: LIGHT_PALETTE,
   cardShadow: '0 4px 14px rgba(21, 22, 46, 0.06)',
 };
 

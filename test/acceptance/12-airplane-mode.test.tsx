@@ -19,7 +19,7 @@ it.each(['/settings', '/paywall'])('shows an error for Restore purchases on %s',
 });
 
 it('leaves the cached Pro state unchanged after a failed restore', async () => {
-  const { services } = await launchThenDisconnect({ url: '/settings', isPro: true });
+  const { services } = await launchThenDisconnect({ url: '/settings', hasPro: true });
   const { entitlement: expectedEntitlement } = await readStoredData(services);
   await suspendApp(60_000);
 
@@ -31,7 +31,7 @@ it('leaves the cached Pro state unchanged after a failed restore', async () => {
 });
 
 it('keeps Pro until expiresAt', async () => {
-  await launchThenDisconnect({ url: '/settings', isPro: true });
+  await launchThenDisconnect({ url: '/settings', hasPro: true });
 
   await suspendApp(milliseconds({ days: 29 }));
 
@@ -42,7 +42,7 @@ describe.each(['/settings', '/paywall'])('after expiresAt, %s', (url) => {
   let billing;
 
   beforeEach(async () => {
-    const { services } = await launchThenDisconnect({ url, isPro: true });
+    const { services } = await launchThenDisconnect({ url, hasPro: true });
     billing = services.billing;
     await suspendApp(milliseconds({ days: 31 }));
   });

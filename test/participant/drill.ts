@@ -5,7 +5,7 @@ import { advanceTime } from '../clock';
 /** Starts `drillId` at `level` as a subscriber, and stops on its intro card. */
 export async function startDrill(drillId: string, level = 1) {
   const sessions = [buildDrillSession({ drillId, levelAfter: level, daysAgo: 1 })];
-  const app = await launchApp({ url: `/drill/${drillId}`, isPro: true, sessions });
+  const app = await launchApp({ url: `/drill/${drillId}`, hasPro: true, sessions });
   await pressButton('Start drill');
   return app;
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { CompanionArtwork, type CompanionArtworkProps } from './CompanionArtwork';
 import { FadeLayer } from './FadeLayer';
 
-interface Appearance {
+interface ArtworkLayer {
   key: string;
   clarity: number;
   milestoneCount: number;
@@ -21,9 +21,9 @@ export function CrossfadeArtwork({
   milestoneCount = 0,
   isVisible,
 }: CrossfadeArtworkProps): ReactNode {
-  const target: Appearance = { key: `${clarity}:${milestoneCount}`, clarity, milestoneCount };
+  const target: ArtworkLayer = { key: `${clarity}:${milestoneCount}`, clarity, milestoneCount };
   const [current, setCurrent] = useState(target);
-  const [previous, setPrevious] = useState<Appearance | null>(null);
+  const [previous, setPrevious] = useState<ArtworkLayer | null>(null);
 
   if (isVisible && target.key !== current.key) {
     setPrevious(current);

@@ -8,7 +8,7 @@ import {
 } from '@test/builders';
 import { buildBackup, buildBackupText } from '@test/userData';
 
-import { formatBackup, parseBackup, readBackupFile } from '../backup';
+import { formatBackup, parseBackupText, readBackupFile } from '../backup';
 
 const backup = buildBackup({
   sessions: [buildAssessmentSession({ id: 'baseline' }), buildDailySession()],
@@ -17,14 +17,14 @@ const backup = buildBackup({
 const text = formatBackup(backup);
 const indentedText = JSON.stringify(JSON.parse(text), null, 2);
 
-describe('parseBackup', () => {
+describe('parseBackupText', () => {
   it.each([
     ['as it was written', text],
     ['re-indented', indentedText],
     ['with a byte-order mark', `\uFEFF${text}`],
     ['with CRLF line ends', `${indentedText}\n`.replaceAll('\n', '\r\n')],
   ])('reads a backup %s', (_description, fileText) => {
-    expect(parseBackup(fileText)).toEqual({ status: 'valid', backup });
+    expect(parseBackupText(fileText)).toEqual({ status: 'valid', backup });
   });
 
   it('preserves any task name', () => {
@@ -32,13 +32,13 @@ describe('parseBackup', () => {
       fc.property(fc.string({ unit: 'binary', minLength: 1, maxLength: 80 }), (taskName) => {
         const fileText = buildBackupText({ sessions: [buildFocusSession({ taskName })] });
 
-        expect(parseBackup(fileText).backup.sessions[0].result.taskName).toBe(taskName);
+        expect(parseBackupText(fileText).backup.sessions[0].result.taskName).toBe(taskName);
       }),
     );
   });
 
   it('drops an entitlement', () => {
-    const result = parseBackup(buildBackupText({ entitlement: { pro: true } }));
+    const result = parseBackupText(buildBackupText({ entitlement: { pro: true } }));
 
     expect(result.backup).toEqual(buildBackup());
   });
@@ -48,12 +48,12 @@ describe('parseBackup', () => {
     ['a file of whitespace', 'empty', '\uFEFF \r\n'],
     ['half of a backup', 'invalidJson', text.slice(0, text.length / 2)],
     ['a backup without its last character', 'invalidJson', indentedText.slice(0, -1)],
-    ['a CSV export', 'foreign', 'kind,date,status'],
-    ['the JSON of another app', 'foreign', '{"format":"habits","version":7}'],
-    ['JSON that is not an object', 'foreign', 'null'],
+    ['a CSV export', 'unknownFormat', 'kind,date,status'],
+    ['the JSON of another app', 'unknownFormat', '{"format":"habits","version":7}'],
+    ['JSON that is not an object', 'unknownFormat', 'null'],
     ['version 2 of any shape', 'newerVersion', '{"format":"fovea-backup","version":2}'],
   ])('rejects %s as %s', (_description, reason, fileText) => {
-    expect(parseBackup(fileText)).toEqual({ status: 'rejected', reason });
+    expect(parseBackupText(fileText)).toEqual({ status: 'rejected', reason });
   });
 
   it.each([
@@ -64,7 +64,7 @@ describe('parseBackup', () => {
     ['sessions', { sessions: [buildFocusSession({ id: 'a' }), buildDailySession({ id: 'a' })] }],
     ['trials.0.events.0.task', { trials: [{ sessionId: 'a', events: [{}] }] }],
   ])('locates an invalid value at %s', (path, overrides) => {
-    expect(parseBackup(buildBackupText(overrides))).toEqual({
+    expect(parseBackupText(buildBackupText(overrides))).toEqual({
       status: 'rejected',
       reason: 'invalidValue',
       path,

@@ -9,8 +9,8 @@ export function isProLength(plannedMin: FocusLengthMin): boolean {
 }
 
 /** Returns `plannedMin`, or the longest free length when `plannedMin` is locked. */
-export function getAvailableLength(plannedMin: FocusLengthMin, isPro: boolean): FocusLengthMin {
-  return isProLength(plannedMin) && !isPro ? MAX_FREE_LENGTH_MIN : plannedMin;
+export function getAvailableLength(plannedMin: FocusLengthMin, hasPro: boolean): FocusLengthMin {
+  return isProLength(plannedMin) && !hasPro ? MAX_FREE_LENGTH_MIN : plannedMin;
 }
 
 /** Returns the plan of the latest focus session in `sessions`, or the default plan. */

@@ -16,8 +16,8 @@ export const CIRCUIT_DRILL_COUNTS: Record<CircuitLength, number> = {
 };
 
 /** Points between the index and the lowest category. */
-const MIN_STANDARD_GAP = 10;
-const MIN_EXTENDED_GAP = 25;
+const MIN_STANDARD_DEFICIT = 10;
+const MIN_EXTENDED_DEFICIT = 25;
 
 export interface CircuitSuggestion {
   length: CircuitLength;
@@ -36,16 +36,16 @@ interface CircuitStep {
   category: Category;
 }
 
-function getLengthForGap(gap: number): CircuitLength {
-  if (gap >= MIN_EXTENDED_GAP) return 'extended';
-  return gap >= MIN_STANDARD_GAP ? 'standard' : 'quick';
+function getSuggestedLength(scoreDeficit: number): CircuitLength {
+  if (scoreDeficit >= MIN_EXTENDED_DEFICIT) return 'extended';
+  return scoreDeficit >= MIN_STANDARD_DEFICIT ? 'standard' : 'quick';
 }
 
 export function suggestCircuit(sessions: readonly Session[], now: Date): CircuitSuggestion {
   const result = findLatestValidAssessment(sessions, now)?.result;
   if (!result) return { length: 'quick', targetCategory: null };
   const targetCategory = findLowestCategory(result);
-  return { length: getLengthForGap(result.index - result[targetCategory]), targetCategory };
+  return { length: getSuggestedLength(result.index - result[targetCategory]), targetCategory };
 }
 
 function rotateItems<Item>(items: readonly Item[], stepCount: number): Item[] {
@@ -73,8 +73,8 @@ export function planCircuitSteps(
   const steps: CircuitStep[] = targetCategory
     ? getDrills(targetCategory).map((drillId) => ({ drillId, category: targetCategory }))
     : [];
-  for (let turn = 0; steps.length < drillCount; turn += 1) {
-    const category = getItemAt(otherCategories, turn % otherCategories.length);
+  for (let iteration = 0; steps.length < drillCount; iteration += 1) {
+    const category = getItemAt(otherCategories, iteration % otherCategories.length);
     const drillId = getDrills(category).find((id) => steps.every((step) => step.drillId !== id));
     if (drillId) steps.push({ drillId, category });
   }

@@ -38,5 +38,6 @@ export function getLevelParameters<Id extends DrillId>(
     name,
     getLevelValue(range, level),
   ]);
+  // Object.fromEntries types its keys as string; they are those of LEVEL_RANGES[drillId].
   return Object.fromEntries(entries) as LevelParameters<Id>;
 }

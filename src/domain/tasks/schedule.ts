@@ -1,7 +1,7 @@
 import { createRange } from '@/core/array';
 import type { Random } from '@/core/random';
 
-/** The least time between the start of a task and its first trial. */
+/** The least time before the first trial of a task. Drift, The Feed and Wait start sooner. */
 export const LEAD_IN_MS = 1000;
 
 export interface ScheduledTrial {

@@ -39,7 +39,7 @@ function placeDots(random: Random, dotCount: number): Dot[] {
   const margin = DOT_RADIUS + START_CLEARANCE;
   const dots: Dot[] = [];
   // Random placement can leave no room for the last dots, so the number of tries is bounded.
-  for (let tryCount = 0; tryCount < 50 * dotCount; tryCount += 1) {
+  for (let attemptCount = 0; attemptCount < 50 * dotCount; attemptCount += 1) {
     const point = {
       x: random.drawFloat(margin, 1 - margin),
       y: random.drawFloat(margin, 1 - margin),

@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { gradients } from '@/theme/tokens';
 import { textStyles } from '@/theme/typography';
 
-import { formatClock, formatSpokenClock } from './clockText';
+import { formatCountdownTime, formatSpokenClock } from './clockText';
 import type { CountdownDisplay } from './useCountdownDisplay';
 
 /** The diameter at which the clock has its full font size. */
@@ -42,7 +42,7 @@ export function ClockRing({
           isTabular
           style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
         >
-          {formatClock(remainingSec)}
+          {formatCountdownTime(remainingSec)}
         </Text>
         <Text
           variant={size >= MIN_OVERLINE_RING_SIZE ? 'overline' : 'caption'}

@@ -1,7 +1,7 @@
 import { formatCount, formatMinutesAndSeconds } from '@/core/format';
 
 /** Formats `totalSec` as `mm:ss`, which keeps its width below ten minutes. */
-export function formatClock(totalSec: number): string {
+export function formatCountdownTime(totalSec: number): string {
   return formatMinutesAndSeconds(totalSec).padStart('mm:ss'.length, '0');
 }
 

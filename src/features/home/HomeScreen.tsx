@@ -22,7 +22,7 @@ export function HomeScreen(): ReactNode {
   const sessions = useSessionStore((state) => state.sessions);
   const now = useCurrentDate();
   const { formatLongDate } = useDateFormatter();
-  const reactionCount = useSessionStore((state) => state.finishedSessionCount);
+  const reactionCount = useSessionStore((state) => state.savedResultCount);
   const latestAssessment = findLatestValidAssessment(sessions, now);
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { LevelCard } from '@/components/practice/LevelCard';
+import { DrillLevelCard } from '@/components/practice/DrillLevelCard';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
@@ -34,7 +34,7 @@ export function DrillIntro({ drillId, onStart }: DrillIntroProps): ReactNode {
       footer={<Button label="Start drill" icon="play" onPress={onStart} />}
     >
       <DrillInstructions drillId={drillId} />
-      <LevelCard
+      <DrillLevelCard
         drillId={drillId}
         level={progress.level}
         stars={progress.stars}

@@ -54,6 +54,7 @@ export function createLiveActivityCountdown(): LiveCountdown {
       try {
         await showActivity(taskName, countdown);
       } catch {
+        // Starting an activity throws when the user has disabled Live Activities.
         return showFallbackNotification(taskName, countdown);
       }
       await notifee.cancelNotification(FALLBACK_NOTIFICATION_ID);

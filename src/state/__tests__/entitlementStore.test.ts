@@ -6,9 +6,9 @@ import { createFakeServices } from '@test/services.fake';
 import { loadStores } from '../lifecycle';
 import { createStores } from '../stores';
 
-async function launchStores({ isPro = false } = {}) {
+async function launchStores({ hasPro = false } = {}) {
   const services = createFakeServices();
-  if (isPro) services.billing.activateSubscription();
+  if (hasPro) services.billing.activateSubscription();
   const stores = createStores(services);
   await loadStores(stores);
   await jest.advanceTimersByTimeAsync(0);
@@ -30,7 +30,7 @@ beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
 describe('refreshEntitlement', () => {
   it('caches the subscription that it finds at launch', async () => {
-    const { storage } = await launchStores({ isPro: true });
+    const { storage } = await launchStores({ hasPro: true });
 
     expect(await readCachedEntitlement(storage)).toMatchObject({ pro: true });
   });
@@ -42,7 +42,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('caches the end of a subscription', async () => {
-    const { billing, storage, getState } = await launchStores({ isPro: true });
+    const { billing, storage, getState } = await launchStores({ hasPro: true });
     billing.expireSubscription();
 
     await getState().refreshEntitlement();
@@ -51,7 +51,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('applies a reply that takes just under 10 s', async () => {
-    const { billing, getState } = await launchStores({ isPro: true });
+    const { billing, getState } = await launchStores({ hasPro: true });
     delayEmptyReply(billing, 9999);
 
     getState().refreshEntitlement();
@@ -61,7 +61,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('keeps Pro when the reply takes over 10 s', async () => {
-    const { billing, getState } = await launchStores({ isPro: true });
+    const { billing, getState } = await launchStores({ hasPro: true });
     delayEmptyReply(billing, 10_001);
 
     const outcome = getState().refreshEntitlement();
@@ -72,7 +72,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('keeps Pro after an empty reply from a store that cannot list its products', async () => {
-    const { billing, getState } = await launchStores({ isPro: true });
+    const { billing, getState } = await launchStores({ hasPro: true });
     billing.expireSubscription();
     jest.spyOn(billing, 'getProducts').mockRejectedValue(new Error('network-error'));
 
@@ -105,7 +105,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('does not let a slow reply undo a newer refresh', async () => {
-    const { billing, getState } = await launchStores({ isPro: true });
+    const { billing, getState } = await launchStores({ hasPro: true });
     delayEmptyReply(billing, 5000);
     getState().refreshEntitlement();
 

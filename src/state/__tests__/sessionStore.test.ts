@@ -14,5 +14,5 @@ it.each([
 
   await stores.sessionStore.getState().saveSession(build({ status }));
 
-  expect(stores.sessionStore.getState().finishedSessionCount).toBe(expected);
+  expect(stores.sessionStore.getState().savedResultCount).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { parseBackup } from '@/data/backup';
+import { parseBackupText } from '@/data/backup';
 import { findDailySession } from '@/domain/challenge/daily';
 import { deriveCompanion } from '@/domain/companion';
 import { deriveDrillProgress, getDrillRuns } from '@/domain/practice/progress';
@@ -133,7 +133,7 @@ describe('mergeBackup', () => {
   it('cannot grant Pro', async () => {
     const app = await launchStores();
     const settings = { ...DEFAULT_SETTINGS, ...PRO_ENTITLEMENT };
-    const { backup } = parseBackup(buildBackupText({ entitlement: PRO_ENTITLEMENT, settings }));
+    const { backup } = parseBackupText(buildBackupText({ entitlement: PRO_ENTITLEMENT, settings }));
 
     await app.getUserDataState().mergeBackup(backup);
 

@@ -20,8 +20,8 @@ describe('suggestCircuit', () => {
     [10, 'standard'],
     [24, 'standard'],
     [25, 'extended'],
-  ])('for a lowest category %i points under the index suggests %s', (gap, length) => {
-    const sessions = [buildAssessmentSession({ index: 70, consistency: 70 - gap })];
+  ])('for a lowest category %i points under the index suggests %s', (scoreDeficit, length) => {
+    const sessions = [buildAssessmentSession({ index: 70, consistency: 70 - scoreDeficit })];
 
     expect(suggestCircuit(sessions, NOW)).toEqual({ length, targetCategory: 'consistency' });
   });

@@ -53,7 +53,7 @@ it('opens one countdown and saves one session after a double tap on Start', asyn
 it('remembers the choices of the latest session', async () => {
   const session = buildFocusSession({ taskName: 'Read', plannedMin: 90, ambience: 'deepfield' });
 
-  await launchSetup({ sessions: [session], isPro: true });
+  await launchSetup({ sessions: [session], hasPro: true });
 
   expect(screen.getByLabelText('One task')).toHaveDisplayValue('Read');
   expect(getOption('90 min')).toBeChecked();

@@ -26,8 +26,8 @@ const ERROR_MESSAGES: Record<TaskNameError, string> = {
 };
 
 export function FocusSetup(): ReactNode {
-  const isPro = useProAccess();
-  const { plan, updatePlan, selectLength } = useFocusPlan(isPro);
+  const hasPro = useProAccess();
+  const { plan, updatePlan, selectLength } = useFocusPlan(hasPro);
   const startFocus = useFocusStore((state) => state.startFocus);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const taskInput = useRef<TextInput>(null);
@@ -66,7 +66,7 @@ export function FocusSetup(): ReactNode {
         suffix={`${getTaskNameLength(plan.taskName)}/${MAX_TASK_NAME_LENGTH}`}
         errorMessage={isErrorVisible ? ERROR_MESSAGES[error] : undefined}
       />
-      <LengthPicker selectedMin={plan.plannedMin} isPro={isPro} onSelect={selectLength} />
+      <LengthPicker selectedMin={plan.plannedMin} hasPro={hasPro} onSelect={selectLength} />
       <AmbiencePicker
         selectedAmbience={plan.ambience}
         onSelect={(ambience) => updatePlan({ ambience })}

@@ -13,11 +13,11 @@ const MIN_EQUAL_COLUMNS_WIDTH = 360;
 
 interface LengthPickerProps {
   selectedMin: FocusLengthMin;
-  isPro: boolean;
+  hasPro: boolean;
   onSelect: (lengthMin: FocusLengthMin) => void;
 }
 
-export function LengthPicker({ selectedMin, isPro, onSelect }: LengthPickerProps): ReactNode {
+export function LengthPicker({ selectedMin, hasPro, onSelect }: LengthPickerProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const hasEqualColumns = width / fontScale >= MIN_EQUAL_COLUMNS_WIDTH;
 
@@ -26,7 +26,7 @@ export function LengthPicker({ selectedMin, isPro, onSelect }: LengthPickerProps
       <ChipGroup accessibilityLabel="Length">
         {FOCUS_LENGTHS_MIN.map((lengthMin) => {
           const label = `${lengthMin} min`;
-          const isLocked = isProLength(lengthMin) && !isPro;
+          const isLocked = isProLength(lengthMin) && !hasPro;
           return (
             <Chip
               key={lengthMin}

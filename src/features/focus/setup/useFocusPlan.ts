@@ -13,7 +13,7 @@ interface FocusPlanForm {
 }
 
 /** Holds the setup form, which starts from the plan of the latest focus session. */
-export function useFocusPlan(isPro: boolean): FocusPlanForm {
+export function useFocusPlan(hasPro: boolean): FocusPlanForm {
   const sessions = useSessionStore((state) => state.sessions);
   const latestPlan = useMemo(() => getLatestPlan(sessions), [sessions]);
   const [edits, setEdits] = useState<Partial<FocusPlan>>({});
@@ -24,7 +24,7 @@ export function useFocusPlan(isPro: boolean): FocusPlanForm {
   }
 
   function selectLength(plannedMin: FocusLengthMin): void {
-    if (isProLength(plannedMin) && !isPro) {
+    if (isProLength(plannedMin) && !hasPro) {
       setLockedMin(plannedMin);
       openPaywall();
     } else {
@@ -35,6 +35,6 @@ export function useFocusPlan(isPro: boolean): FocusPlanForm {
 
   const editedPlan = { ...latestPlan, ...edits };
   const plannedMin =
-    isPro && lockedMin !== null ? lockedMin : getAvailableLength(editedPlan.plannedMin, isPro);
+    hasPro && lockedMin !== null ? lockedMin : getAvailableLength(editedPlan.plannedMin, hasPro);
   return { plan: { ...editedPlan, plannedMin }, updatePlan, selectLength };
 }

@@ -9,7 +9,7 @@ import type { ActiveFocus } from '@/domain/focus/records';
 import { useTheme } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
-import { formatClock, formatSpokenClock } from '../clockText';
+import { formatCountdownTime, formatSpokenClock } from '../clockText';
 import { openCountdown } from '../countdownNavigation';
 import { useCountdownDisplay } from '../useCountdownDisplay';
 
@@ -39,7 +39,7 @@ export function TimeLeftBar({ activeFocus }: { activeFocus: ActiveFocus }): Reac
           {activeFocus.taskName}
         </Text>
         <Text variant="label" color={content} isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatClock(remainingSec)} left
+          {formatCountdownTime(remainingSec)} left
         </Text>
         <Icon name="chevron-up" size={18} color={content} />
       </View>

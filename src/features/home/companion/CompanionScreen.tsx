@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Columns } from '@/components/Columns';
 import { Companion } from '@/components/companion/Companion';
 import { ListCard } from '@/components/ListCard';
+import { MetricCard } from '@/components/MetricCard';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { CLARITY_PER_ASSESSMENT, FOCUS_MINUTES_PER_CLARITY, MAX_CLARITY } from '@/domain/companion';
 import { useCompanionProgress } from '@/hooks/useCompanionProgress';
@@ -35,11 +35,11 @@ export function CompanionScreen(): ReactNode {
         </Text>
       </View>
       <Columns>
-        <StatTile
+        <MetricCard
           value={String(assessmentsDone)}
           label={`${assessmentsDone === 1 ? 'test' : 'tests'} · +${assessmentClarity}`}
         />
-        <StatTile
+        <MetricCard
           value={String(focusMinutes)}
           label={`focus ${focusMinutes === 1 ? 'minute' : 'minutes'} · +${focusClarity}`}
         />

@@ -60,7 +60,7 @@ describe('the offer', () => {
   });
 
   it('is not shown to a subscriber', async () => {
-    await launchApp({ url: '/paywall', isPro: true });
+    await launchApp({ url: '/paywall', hasPro: true });
 
     expect(screen.getByText('You have Fovea Pro')).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).toBeNull();
@@ -168,7 +168,7 @@ describe('Continue', () => {
     'leads to Home when a link sets the destination to %s',
     async (destination) => {
       const url = `/paywall?destination=${encodeURIComponent(destination)}`;
-      const app = await launchApp({ url, isPro: true });
+      const app = await launchApp({ url, hasPro: true });
 
       await pressButton('Continue');
 

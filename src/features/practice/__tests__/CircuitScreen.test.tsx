@@ -12,7 +12,7 @@ const DAY_MS = 86_400_000;
 /** Opens a quick circuit of Signal Watch, then Drift. */
 function openCircuit(drillSessions = []) {
   const sessions = [buildAssessmentSession({ sustained: 50, daysAgo: 2 }), ...drillSessions];
-  return launchApp({ url: '/circuit/quick', isPro: true, sessions });
+  return launchApp({ url: '/circuit/quick', hasPro: true, sessions });
 }
 
 async function playDrillUnanswered() {
@@ -36,7 +36,7 @@ describe('the overview', () => {
   });
 
   it('explains a balanced circuit', async () => {
-    await launchApp({ url: '/circuit/standard', isPro: true });
+    await launchApp({ url: '/circuit/standard', hasPro: true });
 
     expect(screen.getByText(/the five categories take turns/)).toBeOnTheScreen();
   });

@@ -23,7 +23,7 @@ describe('the Practice tab', () => {
   });
 
   it('marks the circuit that the latest assessment suggests', async () => {
-    await openPractice({ sessions: [assessment], isPro: true });
+    await openPractice({ sessions: [assessment], hasPro: true });
 
     expect(screen.getByText('Circuits · Response Control first')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Suggested/ })).toHaveAccessibleName(/^Standard/);
@@ -36,8 +36,8 @@ describe('the Practice tab', () => {
     [/^Extended/, false, '/paywall'],
     [/^Drift/, true, '/drill/drift'],
     [/^Extended/, true, '/circuit/extended'],
-  ])('for %s with isPro %s opens %s', async (name, isPro, expectedPath) => {
-    const app = await openPractice({ isPro });
+  ])('for %s with hasPro %s opens %s', async (name, hasPro, expectedPath) => {
+    const app = await openPractice({ hasPro });
 
     await pressButton(name);
 
@@ -59,7 +59,7 @@ describe('the Practice tab', () => {
 
   it('keeps the level and stars of a Pro drill visible after expiry', async () => {
     const sessions = [buildDrillSession({ drillId: 'drift', levelBefore: 6, levelAfter: 7 })];
-    const { services } = await openPractice({ sessions, isPro: true });
+    const { services } = await openPractice({ sessions, hasPro: true });
 
     services.billing.expireSubscription();
     await suspendApp(1000);
@@ -107,14 +107,14 @@ it.each([
 
 describe('the suggested circuit on Home', () => {
   it('is a balanced quick circuit with no heading before the first result', async () => {
-    await launchApp({ isPro: true });
+    await launchApp({ hasPro: true });
 
     expect(getButtons('Quick circuit, 2 min · a balanced set')).toHaveLength(1);
     expect(screen.queryByText('Suggested practice')).toBeNull();
   });
 
   it('names its target category and first three drills', async () => {
-    await launchApp({ sessions: [assessment], isPro: true });
+    await launchApp({ sessions: [assessment], hasPro: true });
 
     const [card] = getButtons('Standard circuit, 5 min · Response Control first');
     expect(card).toHaveTextContent(/WaitSignal WatchHold the Line\+2$/);
@@ -123,8 +123,8 @@ describe('the suggested circuit on Home', () => {
   it.each([
     [false, '/paywall'],
     [true, '/circuit/standard'],
-  ])('with isPro %s opens %s', async (isPro, expectedPath) => {
-    const app = await launchApp({ sessions: [assessment], isPro });
+  ])('with hasPro %s opens %s', async (hasPro, expectedPath) => {
+    const app = await launchApp({ sessions: [assessment], hasPro });
 
     await pressButton(/^Standard circuit/);
 

@@ -9,11 +9,11 @@ import type { AssessmentSession } from '@/domain/session';
 
 import { CategoryHighlight } from './CategoryHighlight';
 import { CategoryRow } from './CategoryRow';
-import { IndexHero } from './IndexHero';
 import { InvalidIndexCard } from './InvalidIndexCard';
 import { InvalidReasonNotices } from './InvalidReasonNotices';
 import { ResultActions } from './ResultActions';
 import { ResultHeader } from './ResultHeader';
+import { ValidIndexCard } from './ValidIndexCard';
 
 export function AssessmentResultScreen({ session }: { session: AssessmentSession }): ReactNode {
   const { index, valid, familiarityFlag, strongest, practiceFocus } = session.result;
@@ -23,7 +23,7 @@ export function AssessmentResultScreen({ session }: { session: AssessmentSession
       header={<ResultHeader session={session} />}
       footer={<ResultActions result={session.result} />}
     >
-      {valid ? <IndexHero session={session} /> : <InvalidIndexCard index={index} />}
+      {valid ? <ValidIndexCard session={session} /> : <InvalidIndexCard index={index} />}
       {!valid && <InvalidReasonNotices session={session} />}
       {familiarityFlag && (
         <Notice

@@ -59,7 +59,7 @@ export function CategoryBreakdown({ session, category }: CategoryBreakdownProps)
   }
 
   const { trials } = query;
-  // A partly corrupt trial list would explain a different score from the stored one.
+  // Trials that give another score, as from an edited backup, cannot explain the stored one.
   if (trials.length === 0 || scoreCategories(trials)[category] !== session.result[category]) {
     return (
       <Notice

@@ -5,17 +5,17 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { radii } from '@/theme/tokens';
 
-import { IndexSummary } from './IndexSummary';
+import { IndexRingLayout } from './IndexRingLayout';
 
 export function InvalidIndexCard({ index }: { index: number }): ReactNode {
   return (
     <Card style={styles.card}>
-      <IndexSummary index={index} isValid={false}>
+      <IndexRingLayout index={index} isValid={false}>
         <Text variant="heading">This one doesn’t count</Text>
         <Text variant="caption" color="textSecondary">
           It stays in your history, but isn’t compared or used for suggestions.
         </Text>
-      </IndexSummary>
+      </IndexRingLayout>
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChallengeGrid } from '@/components/challenge/ChallengeGrid';
 import { Columns } from '@/components/Columns';
-import { StatTile } from '@/components/StatTile';
+import { MetricCard } from '@/components/MetricCard';
 import { Text } from '@/components/Text';
 import { CELL_COUNT, type ChallengeResult } from '@/domain/challenge/records';
 
@@ -36,9 +36,12 @@ export function ChallengeSummary({ result, dateLabel, note }: ChallengeSummaryPr
       </View>
       <ChallengeGrid grid={grid} cellSize={cellSize} columnCount={CELL_COUNT / 2} />
       <Columns>
-        <StatTile value={String(hits)} label={hits === 1 ? 'Hit' : 'Hits'} />
-        <StatTile value={String(misses)} label={misses === 1 ? 'Miss' : 'Misses'} />
-        <StatTile value={String(falseTaps)} label={falseTaps === 1 ? 'False tap' : 'False taps'} />
+        <MetricCard value={String(hits)} label={hits === 1 ? 'Hit' : 'Hits'} />
+        <MetricCard value={String(misses)} label={misses === 1 ? 'Miss' : 'Misses'} />
+        <MetricCard
+          value={String(falseTaps)}
+          label={falseTaps === 1 ? 'False tap' : 'False taps'}
+        />
       </Columns>
       <Text variant="caption" color="textSecondary" align="center">
         {note}

@@ -6,9 +6,9 @@ import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
 import { Companion } from '@/components/companion/Companion';
 import { formatFocusTime, formatShortFocusTime } from '@/components/content/focus';
+import { MetricCard } from '@/components/MetricCard';
 import { closeScreen } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
-import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { clamp } from '@/core/math';
 import { deriveCompanion } from '@/domain/companion';
@@ -74,8 +74,8 @@ export function FocusFinishedScreen({ session }: { session: FocusSession }): Rea
         </Text>
       </View>
       <Columns>
-        <StatTile label="Focused this week" value={formatShortFocusTime(weeklyFocusSec)} />
-        <StatTile
+        <MetricCard label="Focused this week" value={formatShortFocusTime(weeklyFocusSec)} />
+        <MetricCard
           label="Your light"
           value={clarity === previousClarity ? `${clarity}%` : `${previousClarity} → ${clarity}%`}
         />

@@ -7,11 +7,11 @@ import { DRILL_CONTENT } from '@/components/content/drills';
 import { IconTile } from '@/components/IconTile';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { MetricCard } from '@/components/MetricCard';
 import { closeScreen } from '@/components/navigation';
 import { CircuitRunRow } from '@/components/practice/CircuitRunRow';
 import { describeCircuitTarget, getCircuitName } from '@/components/practice/circuitText';
 import { Section } from '@/components/Section';
-import { StatTile } from '@/components/StatTile';
 import { countWhere } from '@/core/array';
 import { getMeanAccuracy } from '@/domain/practice/run';
 import type { SessionOfKind } from '@/domain/session';
@@ -43,8 +43,8 @@ export function CircuitResultScreen({
     >
       <AccuracyRing accuracy={getMeanAccuracy(runs)} label="Average" />
       <Columns>
-        <StatTile value={`${runs.length} of ${drillIds.length}`} label="Drills finished" />
-        <StatTile
+        <MetricCard value={`${runs.length} of ${drillIds.length}`} label="Drills finished" />
+        <MetricCard
           value={String(levelUpCount)}
           label={levelUpCount === 1 ? 'Level-up' : 'Level-ups'}
         />

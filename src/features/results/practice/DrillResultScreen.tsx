@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Columns } from '@/components/Columns';
 import { DRILL_CONTENT } from '@/components/content/drills';
-import { LevelCard } from '@/components/practice/LevelCard';
+import { MetricCard } from '@/components/MetricCard';
+import { DrillLevelCard } from '@/components/practice/DrillLevelCard';
 import { describeLevelReason } from '@/components/practice/levelText';
 import { NewStarBadge } from '@/components/practice/NewStarBadge';
-import { StatTile } from '@/components/StatTile';
 import { getStarOutcome } from '@/domain/practice/outcome';
 import type { SessionOfKind } from '@/domain/session';
 import { useDrillRuns } from '@/hooks/useDrillRuns';
@@ -34,16 +34,16 @@ export function DrillResultScreen({ session, isJustFinished }: DrillResultScreen
     >
       <AccuracyRing accuracy={run.accuracy} label="Accuracy" />
       <Columns>
-        <StatTile
+        <MetricCard
           value={meanResponseMs === null ? 'None' : `${meanResponseMs} ms`}
           label={drillId === 'metronome' ? 'Mean timing error' : 'Mean reaction time'}
         />
-        <StatTile
+        <MetricCard
           value={String(errorCount)}
           label={errorCount === 1 ? errorName : `${errorName}s`}
         />
       </Columns>
-      <LevelCard
+      <DrillLevelCard
         drillId={drillId}
         level={run.levelAfter}
         previousLevel={run.levelBefore}

@@ -21,7 +21,7 @@ function describeRejection(rejection: BackupRejection): { title: string; advice:
         title: 'That backup is incomplete',
         advice: 'It was cut off or altered after it was made. Try another copy.',
       };
-    case 'foreign':
+    case 'unknownFormat':
       return {
         title: 'That isn’t a Fovea backup',
         advice: 'Choose a file made with Create backup, not a CSV export.',

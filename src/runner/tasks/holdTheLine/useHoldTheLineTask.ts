@@ -19,7 +19,7 @@ import type { TrialClock } from '../../useTrialClock';
 
 const HOLD_TIMING = createTiming(120);
 
-interface HoldTheLineTask {
+interface HoldTheLineTaskState {
   clock: TrialClock;
   /** 1 while the pad is held and 0 while it is not, with a short fade between. */
   holdProgress: SharedValue<number>;
@@ -35,7 +35,7 @@ interface HoldTheLineTask {
 export function useHoldTheLineTask(
   trials: readonly HoldTheLineTrial[],
   { isRunning, progress, onFinish }: Omit<TaskProps, 'size'>,
-): HoldTheLineTask {
+): HoldTheLineTaskState {
   const pressesRef = useRef<TouchSample[]>([]);
   const isHeldRef = useRef(false);
   const holdProgress = useSharedValue(0);

@@ -19,7 +19,7 @@ interface TimingBadgeProps {
   shownTiming: DerivedValue<Timing | null>;
 }
 
-/** Stays until the next tap. A FeedbackBadge fades out just before a beat, which would cue it. */
+/** Outlasts a beat. A FeedbackBadge fades out just before the next one, which would cue it. */
 export function TimingBadge({ timing, shownTiming }: TimingBadgeProps): ReactNode {
   const animatedStyle = useAnimatedStyle(() => ({ opacity: shownTiming.get() === timing ? 1 : 0 }));
 

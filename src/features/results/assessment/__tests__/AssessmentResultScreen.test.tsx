@@ -75,8 +75,8 @@ describe('a valid result', () => {
   it.each([
     ['/drill/signal', false],
     ['/drill/metronome', true],
-  ])('opens %s for practice when isPro is %s', async (expectedPath, isPro) => {
-    const app = await openResult({ practiceFocus: 'consistency' }, { isPro });
+  ])('opens %s for practice when hasPro is %s', async (expectedPath, hasPro) => {
+    const app = await openResult({ practiceFocus: 'consistency' }, { hasPro });
 
     await pressButton('Practice this');
 

@@ -21,7 +21,11 @@ export function TrackingChart({ trials, color }: CategoryChartProps): ReactNode 
   const { colors } = useTheme();
   const rounds = chunk(filterByTask(trials, 'tracking'), PICKS_PER_ROUND);
   const correctMarker: LegendItem = { label: 'Found', shape: 'dot', color };
-  const wrongMarker: LegendItem = { label: 'Wrong dot', shape: 'cross', color: 'textSecondary' };
+  const incorrectMarker: LegendItem = {
+    label: 'Wrong dot',
+    shape: 'cross',
+    color: 'textSecondary',
+  };
   const omittedMarker: LegendItem = {
     label: 'No pick',
     shape: 'hollowDot',
@@ -30,7 +34,7 @@ export function TrackingChart({ trials, color }: CategoryChartProps): ReactNode 
 
   function getMarker({ correct, responseMs }: TrialEvent): LegendItem {
     if (correct) return correctMarker;
-    return responseMs === null ? omittedMarker : wrongMarker;
+    return responseMs === null ? omittedMarker : incorrectMarker;
   }
 
   return (
@@ -39,7 +43,7 @@ export function TrackingChart({ trials, color }: CategoryChartProps): ReactNode 
       textEquivalent={rounds
         .map((picks, index) => `Round ${index + 1}: ${formatProportion(getAccuracy(picks))} found.`)
         .join(' ')}
-      legend={[correctMarker, wrongMarker, omittedMarker]}
+      legend={[correctMarker, incorrectMarker, omittedMarker]}
     >
       <View style={styles.rounds}>
         {rounds.map((picks, roundIndex) => (

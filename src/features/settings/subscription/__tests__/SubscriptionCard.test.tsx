@@ -26,13 +26,13 @@ it('appears before a slow store has answered', async () => {
 });
 
 it('shows the plan and the end of its period', async () => {
-  await launchSettings({ isPro: true });
+  await launchSettings({ hasPro: true });
 
   expect(screen.getByText('Monthly · this period ends Feb 8, 2027')).toBeOnTheScreen();
 });
 
 it('opens the store page of the subscription', async () => {
-  const { services } = await launchSettings({ isPro: true });
+  const { services } = await launchSettings({ hasPro: true });
 
   await pressButton('Manage subscription');
 
@@ -40,7 +40,7 @@ it('opens the store page of the subscription', async () => {
 });
 
 it('shows an error when the store page cannot be opened', async () => {
-  const { services } = await launchSettings({ isPro: true });
+  const { services } = await launchSettings({ hasPro: true });
   services.billing.setMode('offline');
 
   await pressButton('Manage subscription');
@@ -76,7 +76,7 @@ it('removes a notice that a later refresh contradicts', async () => {
 });
 
 it('detects an expiry on return to the foreground', async () => {
-  const { services } = await launchSettings({ isPro: true });
+  const { services } = await launchSettings({ hasPro: true });
   services.billing.expireSubscription();
 
   await suspendApp(1000);
@@ -85,7 +85,7 @@ it('detects an expiry on return to the foreground', async () => {
 });
 
 it('detects a renewal when expiresAt passes in the foreground', async () => {
-  const { services } = await launchSettings({ isPro: true });
+  const { services } = await launchSettings({ hasPro: true });
   shiftWallClock(milliseconds({ days: 30, hours: 2 }));
   services.billing.activateSubscription();
 

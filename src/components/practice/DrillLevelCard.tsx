@@ -12,7 +12,7 @@ import { describeLevelParameters } from './levelParameterText';
 import { formatChange } from './levelText';
 import { LevelTrack } from './LevelTrack';
 
-interface LevelCardProps {
+interface DrillLevelCardProps {
   drillId: DrillId;
   level: number;
   /** When it differs from `level`, the card shows each parameter's change. */
@@ -23,14 +23,14 @@ interface LevelCardProps {
   trailing: ReactNode;
 }
 
-export function LevelCard({
+export function DrillLevelCard({
   drillId,
   level,
   previousLevel = level,
   stars,
   caption,
   trailing,
-}: LevelCardProps): ReactNode {
+}: DrillLevelCardProps): ReactNode {
   const previousParameters = describeLevelParameters(drillId, previousLevel);
 
   return (

@@ -9,14 +9,14 @@ import { gradients, spacing } from '@/theme/tokens';
 
 const MIN_WIDTH_FOR_LARGE_RING = 375;
 
-interface IndexSummaryProps {
+interface IndexRingLayoutProps {
   index: number;
   isValid: boolean;
   children: ReactNode;
 }
 
 /** The index in a ring, with `children` beside it. The ring of an invalid result is grey. */
-export function IndexSummary({ index, isValid, children }: IndexSummaryProps): ReactNode {
+export function IndexRingLayout({ index, isValid, children }: IndexRingLayoutProps): ReactNode {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();

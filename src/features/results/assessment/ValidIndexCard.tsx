@@ -11,7 +11,7 @@ import { useDateFormatter } from '@/hooks/DateFormatterProvider';
 import { useSessionStore } from '@/state/StoresContext';
 import { spacing } from '@/theme/tokens';
 
-import { IndexSummary } from './IndexSummary';
+import { IndexRingLayout } from './IndexRingLayout';
 
 function describeComparison(result: AssessmentResult, previousDate: string | undefined): string {
   const { index, deltaVsPrev, deltaLabel, familiarityFlag } = result;
@@ -26,14 +26,14 @@ function describeComparison(result: AssessmentResult, previousDate: string | und
 }
 
 /** The index of a valid result, and how it compares with the previous one. */
-export function IndexHero({ session }: { session: AssessmentSession }): ReactNode {
+export function ValidIndexCard({ session }: { session: AssessmentSession }): ReactNode {
   const { formatShortDate } = useDateFormatter();
   const previous = useSessionStore((state) => findComparedAssessment(state.sessions, session));
   const { result } = session;
 
   return (
     <HeroCard style={styles.card}>
-      <IndexSummary index={result.index} isValid>
+      <IndexRingLayout index={result.index} isValid>
         <Text variant="overline" color="textSecondary">
           Attention Index
         </Text>
@@ -43,7 +43,7 @@ export function IndexHero({ session }: { session: AssessmentSession }): ReactNod
         <Text variant="caption" color="textSecondary">
           {describeComparison(result, previous && formatShortDate(previous.startedAt))}
         </Text>
-      </IndexSummary>
+      </IndexRingLayout>
     </HeroCard>
   );
 }

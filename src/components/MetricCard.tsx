@@ -6,7 +6,7 @@ import { spacing } from '@/theme/tokens';
 import { Card } from './Card';
 import { Text } from './Text';
 
-export function StatTile({ value, label }: { value: string; label: string }): ReactNode {
+export function MetricCard({ value, label }: { value: string; label: string }): ReactNode {
   return (
     <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
       <Text variant="subtitle" align="center">
