@@ -8,7 +8,7 @@ import {
   pauseCountdown,
   resumeCountdown,
 } from '@/domain/focus/countdown';
-import { isProLength } from '@/domain/focus/plan';
+import { isLengthLocked } from '@/domain/focus/plan';
 import type { ActiveFocus, Ambience, Countdown, FocusPlan } from '@/domain/focus/records';
 import {
   createActiveFocus,
@@ -127,7 +127,7 @@ export function createFocusStore(
       startFocus(plan) {
         if (get().activeFocus) return 'running';
         if (getTaskNameError(plan.taskName)) return 'invalidTaskName';
-        if (isProLength(plan.plannedMin) && !hasPro()) return 'proRequired';
+        if (isLengthLocked(plan.plannedMin, hasPro())) return 'proRequired';
 
         const activeFocus = createActiveFocus(services.createId(), plan, getNowMs());
         set({ ambienceStatus: 'on', recoveredSession: null });

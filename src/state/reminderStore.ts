@@ -2,7 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSerialQueue } from '@/core/serialQueue';
 import { findLatestValidAssessment } from '@/domain/assessment/comparison';
-import { getDailyReminderTime, getWeeklyReminderTime } from '@/domain/reminders';
+import {
+  DEFAULT_DAILY_REMINDER,
+  getDailyReminderTime,
+  getWeeklyReminderTime,
+} from '@/domain/reminders';
 import type { NotificationPermission } from '@/services/notifier/notifier';
 
 import type { StoreDependencies } from './storeDependencies';
@@ -21,6 +25,8 @@ const REMINDERS = {
   },
 } as const;
 
+type ReminderId = keyof typeof REMINDERS;
+
 export interface ReminderState {
   /** Null until the system has answered once. */
   permission: NotificationPermission | null;
@@ -29,6 +35,8 @@ export interface ReminderState {
   syncReminders: () => Promise<void>;
   /** Asks for the notification permission, then syncs the reminders. Never rejects. */
   requestPermission: () => Promise<void>;
+  /** Saves the setting. Enabling also asks for the notification permission. */
+  setReminderEnabled: (id: ReminderId, isEnabled: boolean) => void;
 }
 
 export type ReminderStore = StoreApi<ReminderState>;
@@ -43,7 +51,7 @@ export function createReminderStore({
   // Overlapping syncs could leave an outdated reminder scheduled.
   const enqueue = createSerialQueue();
 
-  const store = createStore<ReminderState>(() => ({
+  const store = createStore<ReminderState>((_set, get) => ({
     permission: null,
     hasSyncFailed: false,
     syncReminders: () => enqueue(syncReminders),
@@ -52,13 +60,22 @@ export function createReminderStore({
       await Promise.allSettled([notifier.requestPermission()]);
       await enqueue(syncReminders);
     },
+
+    setReminderEnabled(id, isEnabled) {
+      const changes =
+        id === 'dailyReminder'
+          ? { dailyReminder: isEnabled ? DEFAULT_DAILY_REMINDER : null }
+          : { weeklyReminder: isEnabled };
+      void settingsStore.getState().updateSettings(changes);
+      if (isEnabled) void get().requestPermission();
+    },
   }));
 
   async function refreshPermission(): Promise<void> {
     store.setState({ permission: await notifier.getPermission() });
   }
 
-  function syncReminder(id: keyof typeof REMINDERS, time: Date | null): Promise<void> {
+  function syncReminder(id: ReminderId, time: Date | null): Promise<void> {
     if (time === null || store.getState().permission !== 'granted') return notifier.cancel(id);
     return notifier.schedule(id, time, REMINDERS[id].repeat, REMINDERS[id].text);
   }

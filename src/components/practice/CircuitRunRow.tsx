@@ -21,8 +21,7 @@ interface CircuitRunRowProps {
 function describeRun({ drillId, levelBefore, levelAfter, meanResponseMs }: DrillRun): string {
   const levelText = `Level ${formatChange(levelBefore, levelAfter)}`;
   if (meanResponseMs === null) return levelText;
-  const measure = drillId === 'metronome' ? 'timing error' : 'reaction';
-  return `${levelText} · ${meanResponseMs} ms ${measure}`;
+  return `${levelText} · ${meanResponseMs} ms ${DRILL_CONTENT[drillId].responseTimeName}`;
 }
 
 /** The result of one drill in a circuit. */

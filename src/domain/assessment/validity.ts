@@ -41,13 +41,17 @@ function getSamePositionRate(points: readonly Point[]): number {
   return getProportion(points, isNearCenter).rate;
 }
 
+export function isPauseLimitExceeded(pausedMs: number): boolean {
+  return pausedMs > MAX_PAUSED_MS;
+}
+
 /** Returns every rule that `recording` breaks. An empty list means that it is valid. */
 export function findInvalidReasons(recording: AssessmentRecording): InvalidReason[] {
   const { trials, responsePoints, pausedMs } = recording;
   const reasons: InvalidReason[] = [];
   if (getNoResponseRate(trials) > MAX_NO_RESPONSE_RATE) reasons.push('no_responses');
   if (getAnticipatoryRate(trials) > MAX_ANTICIPATORY_RATE) reasons.push('anticipatory_responses');
-  if (pausedMs > MAX_PAUSED_MS) reasons.push('pause_limit_exceeded');
+  if (isPauseLimitExceeded(pausedMs)) reasons.push('pause_limit_exceeded');
   if (getSamePositionRate(responsePoints) > MAX_SAME_POSITION_RATE) reasons.push('same_position');
   return reasons;
 }

@@ -4,13 +4,13 @@ import type { FocusLengthMin, FocusPlan } from './records';
 const MAX_FREE_LENGTH_MIN = 25;
 const DEFAULT_PLAN: FocusPlan = { taskName: '', plannedMin: 25, ambience: 'none' };
 
-export function isProLength(plannedMin: FocusLengthMin): boolean {
-  return plannedMin > MAX_FREE_LENGTH_MIN;
+export function isLengthLocked(plannedMin: FocusLengthMin, hasPro: boolean): boolean {
+  return plannedMin > MAX_FREE_LENGTH_MIN && !hasPro;
 }
 
 /** Returns `plannedMin`, or the longest free length when `plannedMin` is locked. */
 export function getAvailableLength(plannedMin: FocusLengthMin, hasPro: boolean): FocusLengthMin {
-  return isProLength(plannedMin) && !hasPro ? MAX_FREE_LENGTH_MIN : plannedMin;
+  return isLengthLocked(plannedMin, hasPro) ? MAX_FREE_LENGTH_MIN : plannedMin;
 }
 
 /** Returns the plan of the latest focus session in `sessions`, or the default plan. */

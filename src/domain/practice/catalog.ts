@@ -30,9 +30,13 @@ export function isProDrill(drillId: DrillId): boolean {
   return !FREE_DRILL_IDS.includes(drillId);
 }
 
+export function isDrillLocked(drillId: DrillId, hasPro: boolean): boolean {
+  return isProDrill(drillId) && !hasPro;
+}
+
 /** Returns the most relevant drill for `category` that the user can play. */
 export function findPlayableDrill(category: Category, hasPro: boolean): DrillId {
-  const drillId = CATEGORY_DRILLS[category].find((id) => hasPro || !isProDrill(id));
+  const drillId = CATEGORY_DRILLS[category].find((id) => !isDrillLocked(id, hasPro));
   if (!drillId) throw new Error(`category "${category}" has no free drill`);
   return drillId;
 }

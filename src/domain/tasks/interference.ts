@@ -3,15 +3,13 @@ import type { Point, Size } from '@/core/math';
 import { createRandom, type Random } from '@/core/random';
 
 import { matchTouches, type GradedTrial } from './matching';
+import { isInPadArea } from './padArea';
 import type { TaskRecording } from './recording';
 import { countFittingTrials, drawJitters, getLongestRun, type ScheduledTrial } from './schedule';
 
 const MEAN_FIXATION_MS = 400;
 const FIXATION_JITTER_MS = 100;
 const MAX_DIRECTION_RUN = 4;
-
-/** The two pads share this much of the bottom of the task's area, margins included. */
-export const PAD_AREA_HEIGHT_PT = 174;
 
 const DIRECTIONS = ['left', 'right'] as const;
 
@@ -75,7 +73,7 @@ export function createInterferenceSchedule(
 
 /** Returns the pad under `point` in a task area of `size`, or null above the pads. */
 export function findPad(point: Point, size: Size): Direction | null {
-  if (point.y < size.height - PAD_AREA_HEIGHT_PT) return null;
+  if (!isInPadArea(point, size)) return null;
   return point.x < size.width / 2 ? 'left' : 'right';
 }
 

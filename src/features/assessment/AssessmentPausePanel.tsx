@@ -4,7 +4,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { SECOND_MS } from '@/core/dates';
 import { formatMinutesAndSeconds } from '@/core/format';
-import { MAX_PAUSED_MS } from '@/domain/assessment/validity';
+import { isPauseLimitExceeded } from '@/domain/assessment/validity';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { PausePanel, type PauseControls } from '@/runner/PausePanel';
 
@@ -18,7 +18,7 @@ export function AssessmentPausePanel({
   onRestart,
 }: AssessmentPausePanelProps): ReactNode {
   const pausedMs = controls.getPausedMs(useCurrentDate(SECOND_MS).getTime());
-  const isOverLimit = pausedMs > MAX_PAUSED_MS;
+  const isOverLimit = isPauseLimitExceeded(pausedMs);
 
   return (
     <PausePanel

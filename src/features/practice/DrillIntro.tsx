@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { SECOND_MS } from '@/core/dates';
+import { isDrillLocked } from '@/domain/practice/catalog';
 import { DRILL_DURATION_MS } from '@/domain/practice/levels';
 import { deriveDrillProgress } from '@/domain/practice/progress';
 import type { DrillId } from '@/domain/practice/records';
@@ -26,7 +27,7 @@ export function DrillIntro({ drillId, onStart }: DrillIntroProps): ReactNode {
   const hasPro = useProAccess();
   const progress = deriveDrillProgress(useDrillRuns(), drillId);
 
-  if (progress.isPro && !hasPro) return <PaywallRedirect destination={`/drill/${drillId}`} />;
+  if (isDrillLocked(drillId, hasPro)) return <PaywallRedirect destination={`/drill/${drillId}`} />;
   return (
     <Screen
       isImmersive

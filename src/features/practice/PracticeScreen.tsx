@@ -9,6 +9,7 @@ import { describeCircuitTarget } from '@/components/practice/circuitText';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TabHeader } from '@/components/TabHeader';
+import { isDrillLocked } from '@/domain/practice/catalog';
 import { deriveDrillProgress } from '@/domain/practice/progress';
 import { CIRCUIT_LENGTHS, DRILL_IDS } from '@/domain/practice/records';
 import { useCircuitSuggestion } from '@/hooks/useCircuitSuggestion';
@@ -43,14 +44,22 @@ export function PracticeScreen(): ReactNode {
       <Section title="Free drills">
         <ListCard>
           {freeDrills.map((progress) => (
-            <DrillRow key={progress.drillId} progress={progress} isLocked={false} />
+            <DrillRow
+              key={progress.drillId}
+              progress={progress}
+              isLocked={isDrillLocked(progress.drillId, hasPro)}
+            />
           ))}
         </ListCard>
       </Section>
       <Section title="Pro drills">
         <ListCard>
           {proDrills.map((progress) => (
-            <DrillRow key={progress.drillId} progress={progress} isLocked={!hasPro} />
+            <DrillRow
+              key={progress.drillId}
+              progress={progress}
+              isLocked={isDrillLocked(progress.drillId, hasPro)}
+            />
           ))}
         </ListCard>
       </Section>

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
 import { Section } from '@/components/Section';
-import { isProLength } from '@/domain/focus/plan';
+import { isLengthLocked } from '@/domain/focus/plan';
 import { FOCUS_LENGTHS_MIN, type FocusLengthMin } from '@/domain/focus/records';
 import { spacing } from '@/theme/tokens';
 
@@ -26,7 +26,7 @@ export function LengthPicker({ selectedMin, hasPro, onSelect }: LengthPickerProp
       <ChipGroup accessibilityLabel="Length">
         {FOCUS_LENGTHS_MIN.map((lengthMin) => {
           const label = `${lengthMin} min`;
-          const isLocked = isProLength(lengthMin) && !hasPro;
+          const isLocked = isLengthLocked(lengthMin, hasPro);
           return (
             <Chip
               key={lengthMin}

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { openPaywall } from '@/components/paywallNavigation';
-import { getAvailableLength, getLatestPlan, isProLength } from '@/domain/focus/plan';
+import { getAvailableLength, getLatestPlan, isLengthLocked } from '@/domain/focus/plan';
 import type { FocusLengthMin, FocusPlan } from '@/domain/focus/records';
 import { useSessionStore } from '@/state/StoresContext';
 
@@ -24,7 +24,7 @@ export function useFocusPlan(hasPro: boolean): FocusPlanForm {
   }
 
   function selectLength(plannedMin: FocusLengthMin): void {
-    if (isProLength(plannedMin) && !hasPro) {
+    if (isLengthLocked(plannedMin, hasPro)) {
       setLockedMin(plannedMin);
       openPaywall();
     } else {

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
 import { closeScreen } from '@/components/navigation';
 import { openPaywall } from '@/components/paywallNavigation';
-import { isProDrill } from '@/domain/practice/catalog';
+import { isDrillLocked } from '@/domain/practice/catalog';
 import type { DrillId } from '@/domain/practice/records';
 import { useProAccess } from '@/hooks/useProAccess';
 
@@ -16,7 +16,7 @@ export function DrillResultActions({ drillId }: { drillId: DrillId }): ReactNode
   return (
     <Columns>
       <Button label="Done" variant="secondary" onPress={closeScreen} />
-      {isProDrill(drillId) && !hasPro ? (
+      {isDrillLocked(drillId, hasPro) ? (
         <Button
           label="Go again"
           icon="lock-closed"

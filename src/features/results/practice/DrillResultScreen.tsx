@@ -22,7 +22,7 @@ interface DrillResultScreenProps {
 export function DrillResultScreen({ session, isJustFinished }: DrillResultScreenProps): ReactNode {
   const run = session.result;
   const { drillId, meanResponseMs, errorCount } = run;
-  const { name, errorName } = DRILL_CONTENT[drillId];
+  const { name, errorName, responseTimeName } = DRILL_CONTENT[drillId];
   const { stars, isNewStar } = getStarOutcome(useDrillRuns(), run);
 
   return (
@@ -36,7 +36,7 @@ export function DrillResultScreen({ session, isJustFinished }: DrillResultScreen
       <Columns>
         <MetricCard
           value={meanResponseMs === null ? 'None' : `${meanResponseMs} ms`}
-          label={drillId === 'metronome' ? 'Mean timing error' : 'Mean reaction time'}
+          label={`Mean ${responseTimeName}`}
         />
         <MetricCard
           value={String(errorCount)}

@@ -5,7 +5,6 @@ import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
-import { DEFAULT_DAILY_REMINDER } from '@/domain/reminders';
 import { useReminderStore, useSettingsStore } from '@/state/StoresContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
@@ -15,15 +14,9 @@ import { useFormatTimeOfDay } from './useFormatTimeOfDay';
 
 export function DailyReminderRow(): ReactNode {
   const time = useSettingsStore((state) => state.settings.dailyReminder);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const requestPermission = useReminderStore((state) => state.requestPermission);
+  const setReminderEnabled = useReminderStore((state) => state.setReminderEnabled);
   const formatTimeOfDay = useFormatTimeOfDay();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function setReminderEnabled(isEnabled: boolean): void {
-    void updateSettings({ dailyReminder: isEnabled ? DEFAULT_DAILY_REMINDER : null });
-    if (isEnabled) void requestPermission();
-  }
 
   return (
     <>
@@ -44,7 +37,7 @@ export function DailyReminderRow(): ReactNode {
             <Toggle
               accessibilityLabel="Daily challenge reminder"
               isOn={time !== null}
-              onChange={setReminderEnabled}
+              onChange={(isEnabled) => setReminderEnabled('dailyReminder', isEnabled)}
             />
           </View>
         }

@@ -26,16 +26,10 @@ function describeSchedule(
 
 export function WeeklyReminderRow(): ReactNode {
   const isOn = useSettingsStore((state) => state.settings.weeklyReminder);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const requestPermission = useReminderStore((state) => state.requestPermission);
+  const setReminderEnabled = useReminderStore((state) => state.setReminderEnabled);
   const sessions = useSessionStore((state) => state.sessions);
   const formatter = useDateFormatter();
   const now = useCurrentDate();
-
-  function setReminderEnabled(isEnabled: boolean): void {
-    void updateSettings({ weeklyReminder: isEnabled });
-    if (isEnabled) void requestPermission();
-  }
 
   return (
     <ListRow
@@ -46,7 +40,7 @@ export function WeeklyReminderRow(): ReactNode {
         <Toggle
           accessibilityLabel="Weekly re-test reminder"
           isOn={isOn}
-          onChange={setReminderEnabled}
+          onChange={(isEnabled) => setReminderEnabled('weeklyReminder', isEnabled)}
         />
       }
     />

@@ -4,13 +4,11 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { PAD_AREA_HEIGHT_PT } from '@/domain/tasks/padArea';
 import { useTheme } from '@/theme/ThemeContext';
 import { applyOpacity, radii, spacing } from '@/theme/tokens';
 
 import { MAX_TASK_FONT_SCALE } from '../../TaskHint';
-
-/** The pad takes this much of the bottom of the task's area, margins included. */
-export const PAD_AREA_HEIGHT = 174;
 
 /** Only draws the pad. The TouchSurface around it receives the touches. */
 export function HoldPad({ holdProgress }: { holdProgress: SharedValue<number> }): ReactNode {
@@ -42,7 +40,7 @@ export function HoldPad({ holdProgress }: { holdProgress: SharedValue<number> })
 }
 
 const styles = StyleSheet.create({
-  area: { height: PAD_AREA_HEIGHT, alignSelf: 'stretch' },
+  area: { height: PAD_AREA_HEIGHT_PT, alignSelf: 'stretch' },
   pad: {
     position: 'absolute',
     top: spacing.md,

@@ -5,10 +5,11 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 import { interpolateLinear } from '@/core/math';
 import { getLevelParameters } from '@/domain/practice/levels';
 import { createHoldTheLineSchedule } from '@/domain/tasks/holdTheLine';
+import { isInPadArea, PAD_AREA_HEIGHT_PT } from '@/domain/tasks/padArea';
 import type { TouchSample } from '@/domain/tasks/recording';
 import { spacing } from '@/theme/tokens';
 
-import { HoldPad, PAD_AREA_HEIGHT } from './HoldPad';
+import { HoldPad } from './HoldPad';
 import { LINE_STATES, type LineState } from './LineShape';
 import { LineStimulus } from './LineStimulus';
 import { useHoldTheLineTask } from './useHoldTheLineTask';
@@ -41,10 +42,10 @@ export function HoldTheLineTask({ level, seed, size, ...taskProps }: DrillProps)
   }));
 
   function handleTouchDown(touch: TouchSample): void {
-    if (touch.y >= size.height - PAD_AREA_HEIGHT) task.handlePress(touch);
+    if (isInPadArea(touch, size)) task.handlePress(touch);
   }
 
-  const badgeTop = (size.height - PAD_AREA_HEIGHT) / 2 + RIPPLE_SIZE * 0.8;
+  const badgeTop = (size.height - PAD_AREA_HEIGHT_PT) / 2 + RIPPLE_SIZE * 0.8;
   const releaseBadgeProps = { feedback: releaseFeedback, top: badgeTop };
   const windowEndBadgeProps = { feedback: windowEndFeedback, top: badgeTop };
   return (
@@ -75,7 +76,7 @@ export function HoldTheLineTask({ level, seed, size, ...taskProps }: DrillProps)
       <FeedbackBadge {...windowEndBadgeProps} kind="correct" label="Held steady" />
       <FeedbackBadge {...windowEndBadgeProps} kind="incorrect" label="Finger was off the pad" />
       <FeedbackBadge {...windowEndBadgeProps} kind="missed" label="Missed the break" />
-      <TaskHint bottom={PAD_AREA_HEIGHT + spacing.sm}>Let go only when the line breaks</TaskHint>
+      <TaskHint bottom={PAD_AREA_HEIGHT_PT + spacing.sm}>Let go only when the line breaks</TaskHint>
       <HoldPad holdProgress={holdProgress} />
     </TouchSurface>
   );

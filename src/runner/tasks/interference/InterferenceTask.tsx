@@ -13,9 +13,9 @@ import {
   findPad,
   gradeInterference,
   INTERFERENCE_CONDITIONS,
-  PAD_AREA_HEIGHT_PT,
   type InterferenceParameters,
 } from '@/domain/tasks/interference';
+import { PAD_AREA_HEIGHT_PT } from '@/domain/tasks/padArea';
 import type { TouchSample } from '@/domain/tasks/recording';
 import { createTiming } from '@/theme/motion';
 import { spacing } from '@/theme/tokens';

@@ -90,7 +90,7 @@ describe('a circuit result', () => {
   it('shows a drill’s level change with its new star', async () => {
     await openCircuitResult({ runs });
 
-    expect(screen.getByText('Level 3 → 4 · 384 ms reaction')).toBeOnTheScreen();
+    expect(screen.getByText('Level 3 → 4 · 384 ms reaction time')).toBeOnTheScreen();
     expect(screen.getByText('First star')).toBeOnTheScreen();
   });
 
