@@ -36,6 +36,7 @@ export function useReloadOnTimeZoneChange(): void {
   useOnForeground(() => {
     if (getDeviceTimeZone() === launchTimeZone) return;
     if (isTimedTaskOpen || hasWorkInProgress(stores)) return;
-    void reloadAppAsync('the time zone changed');
+    // A failed reload is repeated on the next return to the foreground.
+    reloadAppAsync('the time zone changed').catch(() => undefined);
   });
 }

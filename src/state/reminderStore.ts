@@ -14,7 +14,7 @@ import type { StoreDependencies } from './storeDependencies';
 const REMINDERS = {
   dailyReminder: {
     repeat: 'daily',
-    text: { title: 'Daily challenge', body: 'Twenty seconds, and a new pattern each day.' },
+    text: { title: 'Daily challenge', body: '20 seconds, and a new pattern each day.' },
   },
   weeklyReminder: {
     repeat: 'none',

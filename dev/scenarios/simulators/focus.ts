@@ -5,7 +5,7 @@ import { completeSession, type Session, type SessionOfKind } from '@/domain/sess
 
 import type { SessionSimulator } from '../simulateHistory';
 
-const TASK_NAMES = ['Read chapter four', 'Clear the inbox', 'Plan next week', 'Practise Spanish'];
+const TASK_NAMES = ['Read chapter four', 'Clear the inbox', 'Plan next week', 'Study Spanish'];
 
 interface FocusOptions extends Partial<SessionOfKind<'focus'>['result']> {
   status?: Session['status'];

@@ -52,7 +52,7 @@ export const CATEGORY_CONTENT: Record<Category, CategoryContent> = {
   },
   tracking: {
     name: 'Object Tracking',
-    summary: 'Following several moving shapes at once.',
+    summary: 'Following several moving dots at once.',
     explanation:
       'How many of the marked dots you could still pick out once they had stopped moving.',
     formula: 'Share of marked dots found × 100',

@@ -10,7 +10,7 @@ const LEVEL_REASONS: Record<LevelOutcome, string> = {
   levelUp: `Accuracy ≥${LEVEL_UP_PERCENT} twice → level up`,
   levelDown: `Accuracy under ${LEVEL_DOWN_PERCENT} twice → level down`,
   levelUpPending: `Reach ${LEVEL_UP_PERCENT} once more to level up`,
-  levelDownPending: `Reach ${LEVEL_DOWN_PERCENT} next run to stay here`,
+  levelDownPending: `Reach ${LEVEL_DOWN_PERCENT} next run to keep this level`,
   atMaxLevel: `Accuracy ≥${LEVEL_DOWN_PERCENT} keeps the highest level`,
   atMinLevel: `Under ${LEVEL_DOWN_PERCENT}, but there is no lower level`,
   stable: `${LEVEL_UP_PERCENT} twice in a row levels you up`,

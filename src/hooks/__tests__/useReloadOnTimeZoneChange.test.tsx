@@ -12,7 +12,7 @@ function setTimeZone(timeZone: string) {
 }
 
 beforeEach(() => {
-  jest.mocked(reloadAppAsync).mockClear();
+  jest.mocked(reloadAppAsync).mockReset().mockResolvedValue(undefined);
   setTimeZone('America/New_York');
 });
 

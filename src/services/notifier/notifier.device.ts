@@ -69,7 +69,11 @@ function subscribeToPresses(listener: (id: NotificationId) => void): void {
   notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
   // iOS delivers the press that launched the app as a foreground event.
   if (Platform.OS === 'android') {
-    void notifee.getInitialNotification().then((initial) => handlePress(initial?.notification));
+    notifee.getInitialNotification().then(
+      (initial) => handlePress(initial?.notification),
+      // Without the press, the app opens on Home as at any other launch.
+      () => undefined,
+    );
   }
 }
 

@@ -8,11 +8,11 @@ it.each([
   [3, 3, 0.85, 'Reach 85% once more to level up'],
   [3, 3, 0.849, '85% twice in a row levels you up'],
   [3, 3, 0.6, '85% twice in a row levels you up'],
-  [3, 3, 0.599, 'Reach 60% next run to stay here'],
+  [3, 3, 0.599, 'Reach 60% next run to keep this level'],
   [1, 1, 0.2, 'Under 60%, but there is no lower level'],
   [10, 10, 1, 'Accuracy ≥60% keeps the highest level'],
   [10, 10, 0.7, 'Accuracy ≥60% keeps the highest level'],
-  [10, 10, 0.5, 'Reach 60% next run to stay here'],
+  [10, 10, 0.5, 'Reach 60% next run to keep this level'],
 ])(
   'explains level %i to %i at accuracy %d as "%s"',
   (levelBefore, levelAfter, accuracy, expectedText) => {

@@ -157,4 +157,14 @@ describe('the practice challenge', () => {
 
     expect(screen.getByText('One try today')).toBeOnTheScreen();
   });
+
+  it('goes Home on Done when the daily challenge opened it', async () => {
+    const app = await launchApp({ url: '/daily' });
+    await pressButton('Practice first');
+    await playPracticeChallenge();
+
+    await pressButton('Done');
+
+    expect(app.getPathname()).toBe('/');
+  });
 });

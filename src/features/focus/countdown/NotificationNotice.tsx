@@ -7,7 +7,7 @@ import { useFocusStore } from '@/state/StoresContext';
 const NOTICES = {
   permissionDenied: {
     title: 'Notifications are off',
-    message: 'The timer still runs. For an alert at the end, allow them in your phone’s settings.',
+    message: 'The timer still runs. For an alert at the end, allow them in system settings.',
   },
   scheduleFailed: {
     title: 'No alert at the end',

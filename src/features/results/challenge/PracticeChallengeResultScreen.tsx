@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
-import { closeScreen } from '@/components/navigation';
+import { closeScreen, openHome } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { getWeeklyGate } from '@/domain/assessment/weeklyGate';
@@ -31,7 +31,11 @@ export function PracticeChallengeResultScreen({
         <Button label="Start full test" onPress={() => router.replace('/assessment')} />
       )}
       <Columns>
-        <Button label="Done" variant="secondary" onPress={closeScreen} />
+        <Button
+          label="Done"
+          variant="secondary"
+          onPress={isOpenedFromDaily ? openHome : closeScreen}
+        />
         <Button label="Go again" variant="secondary" onPress={() => router.replace('/challenge')} />
       </Columns>
     </>

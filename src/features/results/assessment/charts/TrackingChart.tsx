@@ -22,7 +22,7 @@ export function TrackingChart({ trials, color }: CategoryChartProps): ReactNode 
   const rounds = chunk(filterByTask(trials, 'tracking'), PICKS_PER_ROUND);
   const correctMarker: LegendItem = { label: 'Found', shape: 'dot', color };
   const incorrectMarker: LegendItem = {
-    label: 'Wrong dot',
+    label: 'Wrong pick',
     shape: 'cross',
     color: 'textSecondary',
   };
