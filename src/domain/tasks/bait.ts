@@ -1,10 +1,10 @@
 import { createRange, getItemAt } from '@/core/array';
-import { getDistance, type Point, type Size } from '@/core/math';
+import { findNearestIndex, type Point, type Size } from '@/core/math';
 import { createRandom } from '@/core/random';
 
 import { matchTouches, type GradedTrial } from './matching';
 import type { TaskRecording } from './recording';
-import { countFittingTrials, type ScheduledTrial } from './schedule';
+import { countFittingTrials, drawFlags, type ScheduledTrial } from './schedule';
 import { DRILL_DURATION_MS, type LevelParameters } from '../practice/levels';
 
 /** Time from the end of a window to the next onset. */
@@ -32,9 +32,8 @@ export function createBaitSchedule(
   const trialCount = countFittingTrials(DRILL_DURATION_MS, intervalMs);
   const firstOnsetMs = DRILL_DURATION_MS - trialCount * intervalMs + INTER_TRIAL_INTERVAL_MS;
   const distractorCount = Math.round(trialCount * distractorRate);
-  const distractorFlags = createRange(trialCount).map((index) => index < distractorCount);
 
-  return random.shuffleItems(distractorFlags).map((hasDistractor, index) => {
+  return drawFlags(random, trialCount, distractorCount).map((hasDistractor, index) => {
     const shapeIndexes = random.shuffleItems(createRange(shapeCount));
     return {
       stimulusType: 'target',
@@ -61,11 +60,8 @@ export function toCenterOffset(point: Point, size: Size): Point {
 
 /** Returns the index of the shape nearest to `offset`, or null if none is within the hit radius. */
 export function findNearestShape(offset: Point, shapeCount: number): number | null {
-  const distances = createRange(shapeCount).map((shapeIndex) =>
-    getDistance(getShapeOffset(shapeIndex, shapeCount), offset),
-  );
-  const minDistance = Math.min(...distances);
-  return minDistance <= HIT_RADIUS_PT ? distances.indexOf(minDistance) : null;
+  const centers = createRange(shapeCount).map((index) => getShapeOffset(index, shapeCount));
+  return findNearestIndex(centers, offset, HIT_RADIUS_PT);
 }
 
 /** The first touch of a window is its response, also when it lands on no shape. */

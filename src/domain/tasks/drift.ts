@@ -1,10 +1,10 @@
-import { createRange, getItemAt } from '@/core/array';
+import { getItemAt } from '@/core/array';
 import { createRandom } from '@/core/random';
 
 import { isTrialInterrupted } from './interruption';
 import { matchTouches, type GradedTrial } from './matching';
 import type { TaskRecording } from './recording';
-import type { ScheduledTrial } from './schedule';
+import { drawFlags, type ScheduledTrial } from './schedule';
 import { DRILL_DURATION_MS, type LevelParameters } from '../practice/levels';
 
 export const ORBIT_PERIOD_MS = 6000;
@@ -28,10 +28,7 @@ export function createDriftSchedule(
 ): DriftTrial[] {
   const random = createRandom(seed);
   // The first window is always a decoy and serves as the lead-in.
-  const targetFlags = [
-    false,
-    ...random.shuffleItems(createRange(TRIAL_COUNT - 1).map((index) => index < TARGET_COUNT)),
-  ];
+  const targetFlags = [false, ...drawFlags(random, TRIAL_COUNT - 1, TARGET_COUNT)];
   const onsetsMs = targetFlags.map(
     (isTarget, index) =>
       index * WINDOW_MS + (isTarget ? random.drawInteger(0, MAX_ONSET_DELAY_MS) : 0),

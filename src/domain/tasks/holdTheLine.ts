@@ -1,10 +1,10 @@
-import { countWhere, createRange } from '@/core/array';
+import { countWhere } from '@/core/array';
 import { createRandom } from '@/core/random';
 
 import { isTrialInterrupted } from './interruption';
 import { matchTouches, type GradedTrial } from './matching';
 import { hasPauseBetween, type TaskRecording, type TouchSample } from './recording';
-import { drawJitters, type ScheduledTrial } from './schedule';
+import { drawFlags, drawJitters, type ScheduledTrial } from './schedule';
 import { DRILL_DURATION_MS, type LevelParameters } from '../practice/levels';
 
 const TRIAL_COUNT = 20;
@@ -30,9 +30,7 @@ export function createHoldTheLineSchedule(
   { windowMs }: LevelParameters<'holdTheLine'>,
 ): HoldTheLineTrial[] {
   const random = createRandom(seed);
-  const targetFlags = random.shuffleItems(
-    createRange(TRIAL_COUNT).map((index) => index < TRIAL_COUNT * TARGET_RATE),
-  );
+  const targetFlags = drawFlags(random, TRIAL_COUNT, TRIAL_COUNT * TARGET_RATE);
   const jitters = drawJitters(random, TRIAL_COUNT - 1, INTERVAL_JITTER_MS);
   // Centring the trials in the drill leaves time to press the pad before the first one.
   let nextOnsetMs = (DRILL_DURATION_MS - jitters.length * MEAN_INTERVAL_MS) / 2;

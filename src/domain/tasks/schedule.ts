@@ -29,6 +29,11 @@ export function drawJitters(random: Random, count: number, maxJitterMs: number):
   return random.shuffleItems(count % 2 === 0 ? jitters : [...jitters, 0]);
 }
 
+/** Returns `length` flags in random order, of which `trueCount` are true. */
+export function drawFlags(random: Random, length: number, trueCount: number): boolean[] {
+  return random.shuffleItems(createRange(length).map((index) => index < trueCount));
+}
+
 /** Returns the length of the longest run of consecutive `items` that match `predicate`. */
 export function getLongestRun<Item>(
   items: readonly Item[],

@@ -3,7 +3,13 @@ import { createRandom, type Random } from '@/core/random';
 
 import { matchTouches, type GradedTrial } from './matching';
 import { hasPauseBetween, type TaskRecording } from './recording';
-import { countFittingTrials, drawJitters, getLongestRun, type ScheduledTrial } from './schedule';
+import {
+  countFittingTrials,
+  drawFlags,
+  drawJitters,
+  getLongestRun,
+  type ScheduledTrial,
+} from './schedule';
 import { MIN_REACTION_TIME_MS } from '../assessment/validity';
 
 /** Each block has the same share of decoys, so the thirds of an assessment are equally hard. */
@@ -33,7 +39,7 @@ function drawDecoyFlags(random: Random, trialCount: number): boolean[] {
   const flags = createRange(Math.ceil(trialCount / BLOCK_LENGTH)).flatMap((blockIndex) => {
     const length = Math.min(BLOCK_LENGTH, trialCount - blockIndex * BLOCK_LENGTH);
     const decoyCount = Math.round(length * DECOY_RATE);
-    return random.shuffleItems(createRange(length).map((index) => index < decoyCount));
+    return drawFlags(random, length, decoyCount);
   });
   const isAccepted = getLongestRun(flags, (isDecoy) => isDecoy) <= MAX_DECOY_RUN;
   return isAccepted ? flags : drawDecoyFlags(random, trialCount);

@@ -1,5 +1,5 @@
 import { createRange, getItemAt } from '@/core/array';
-import { getDistance, type Point } from '@/core/math';
+import { findNearestIndex, type Point } from '@/core/math';
 import { createRandom } from '@/core/random';
 
 import type { TrialEvent } from '../trial';
@@ -64,12 +64,11 @@ export function findNearestDot(
   pointPt: Point,
   arenaSizePt: number,
 ): number | null {
-  const distances = round.paths.map((path) => {
+  const centers = round.paths.map((path) => {
     const { x, y } = getItemAt(path, path.length - 1);
-    return getDistance({ x: x * arenaSizePt, y: y * arenaSizePt }, pointPt);
+    return { x: x * arenaSizePt, y: y * arenaSizePt };
   });
-  const minDistance = Math.min(...distances);
-  return minDistance <= PICK_RADIUS_PT ? distances.indexOf(minDistance) : null;
+  return findNearestIndex(centers, pointPt, PICK_RADIUS_PT);
 }
 
 /** Adds `pick`, or removes the earlier pick of the same dot. */

@@ -13,11 +13,11 @@ interface GlowProps {
   width: number;
   height?: number;
   /** At the centre. */
-  opacity?: number;
+  opacity: number;
 }
 
 /** A soft ellipse of light, centred in a parent that centres its children. */
-export function Glow({ color, width, height = width, opacity = 1 }: GlowProps): ReactNode {
+export function Glow({ color, width, height = width, opacity }: GlowProps): ReactNode {
   const { colors } = useTheme();
   const gradientId = useId();
   const radiusX = width / 2;

@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
-import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import type { DerivedValue } from 'react-native-reanimated';
 
 import type { ScheduledTrial } from '@/domain/tasks/schedule';
 
-import { NO_TRIAL_INDEX, type TrialClock } from '../useTrialClock';
+import { useInterruptedIndex } from './useInterruptedIndex';
+import { useOpenTrial } from './useOpenTrial';
+import type { TrialClock } from '../useTrialClock';
 
 /**
  * Returns the trial whose window is open, in a task that continues after a pause. An interrupted
@@ -11,18 +12,8 @@ import { NO_TRIAL_INDEX, type TrialClock } from '../useTrialClock';
  */
 export function useUninterruptedTrial<Trial extends ScheduledTrial>(
   trials: readonly Trial[],
-  { trialIndex, trialElapsedMs }: TrialClock,
+  clock: TrialClock,
   isRunning: boolean,
 ): DerivedValue<Trial | undefined> {
-  const interruptedIndex = useSharedValue(NO_TRIAL_INDEX);
-
-  useEffect(() => {
-    if (!isRunning) interruptedIndex.set(trialIndex.get());
-  }, [interruptedIndex, isRunning, trialIndex]);
-
-  return useDerivedValue(() => {
-    const trial = trials[trialIndex.get()];
-    const isInterrupted = interruptedIndex.get() === trialIndex.get();
-    return trial && !isInterrupted && trialElapsedMs.get() < trial.windowMs ? trial : undefined;
-  });
+  return useOpenTrial(trials, clock, useInterruptedIndex(clock, isRunning));
 }

@@ -33,35 +33,30 @@ const APPEARANCES: Record<ShapeAppearance, ShapeStyle> = {
   missed: { color: 'warning', isDiamond: true },
 };
 
-interface BaitShapeProps {
-  appearance: ShapeAppearance;
-  size?: number;
-}
-
-export function BaitShape({ appearance, size = SHAPE_SIZE }: BaitShapeProps): ReactNode {
+export function BaitShape({ appearance }: { appearance: ShapeAppearance }): ReactNode {
   const { colors } = useTheme();
   const { color, isDiamond, isLit, icon } = APPEARANCES[appearance];
-  const sideLength = isDiamond ? size * DIAMOND_SIDE_RATIO : size;
+  const sideLength = isDiamond ? SHAPE_SIZE * DIAMOND_SIDE_RATIO : SHAPE_SIZE;
   const outlineStyle = {
     width: sideLength,
     height: sideLength,
-    borderRadius: isDiamond ? size / 7 : size / 2,
-    borderWidth: Math.round(size * STROKE_RATIO),
+    borderRadius: isDiamond ? SHAPE_SIZE / 7 : SHAPE_SIZE / 2,
+    borderWidth: Math.round(SHAPE_SIZE * STROKE_RATIO),
     borderColor: colors[color],
     backgroundColor: isLit ? colors[color] : undefined,
   };
 
   return (
-    <View style={[styles.shape, { width: size, height: size }]}>
-      {isLit && <Glow color={color} width={size * GLOW_RATIO} opacity={0.8} />}
+    <View style={styles.shape}>
+      {isLit && <Glow color={color} width={SHAPE_SIZE * GLOW_RATIO} opacity={0.8} />}
       <View style={[styles.outline, outlineStyle, isDiamond && styles.rotated]} />
-      {icon && <Icon name={icon} size={size / 2} color={isLit ? 'onPrimary' : color} />}
+      {icon && <Icon name={icon} size={SHAPE_SIZE / 2} color={isLit ? 'onPrimary' : color} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  shape: { alignItems: 'center', justifyContent: 'center' },
+  shape: { width: SHAPE_SIZE, height: SHAPE_SIZE, alignItems: 'center', justifyContent: 'center' },
   outline: { position: 'absolute' },
   rotated: { transform: [{ rotate: '45deg' }] },
 });

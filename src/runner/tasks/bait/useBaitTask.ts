@@ -23,6 +23,7 @@ import type { FeedbackOffsets } from './ShapeFeedback';
 import type { DrillProps } from '../../task';
 import type { Feedback } from '../../useFeedback';
 import { useTapTask } from '../../useTapTask';
+import { useOpenTrial } from '../useOpenTrial';
 
 const MARK_FADE_MS = 150;
 
@@ -58,9 +59,7 @@ export function useBaitTask({ level, seed, size, ...taskProps }: DrillProps): Ba
   const errorOffset = useSharedValue<Point | null>(null);
 
   const isAnswered = useDerivedValue(() => answeredTrialIndex.get() === trialIndex.get());
-  const openTrial = useDerivedValue(() =>
-    !isAnswered.get() && trialElapsedMs.get() < windowMs ? trials[trialIndex.get()] : undefined,
-  );
+  const openTrial = useOpenTrial(trials, clock, answeredTrialIndex);
   const markOffsets = useDerivedValue((): FeedbackOffsets => {
     const trial = trials[trialIndex.get()];
     if (!trial || openTrial.get()) return {};

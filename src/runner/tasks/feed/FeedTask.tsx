@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -17,7 +17,7 @@ import type { DrillProps } from '../../task';
 import { TaskHint } from '../../TaskHint';
 import { TouchSurface } from '../../TouchSurface';
 import { useTapTask } from '../../useTapTask';
-import { NO_TRIAL_INDEX } from '../../useTrialClock';
+import { useInterruptedIndex } from '../useInterruptedIndex';
 
 const RIPPLE_SIZE = 72;
 
@@ -35,17 +35,11 @@ export function FeedTask({ level, seed, size, ...taskProps }: DrillProps): React
     isContinuous: true,
   });
   const answeredIndexes = useSharedValue<number[]>([]);
-  const interruptedIndex = useSharedValue(NO_TRIAL_INDEX);
+  const interruptedIndex = useInterruptedIndex(clock, taskProps.isRunning);
   const responsePoint = useSharedValue<Point>({ x: 0, y: 0 });
   const rippleStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: responsePoint.get().x }, { translateY: responsePoint.get().y }],
   }));
-
-  const { isRunning } = taskProps;
-  const { trialIndex } = clock;
-  useEffect(() => {
-    if (!isRunning) interruptedIndex.set(trialIndex.get());
-  }, [interruptedIndex, isRunning, trialIndex]);
 
   function handlePostTouch(touch: TouchSample): void {
     const graded = handleTouch(touch);

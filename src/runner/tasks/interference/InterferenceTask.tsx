@@ -1,11 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
 import {
@@ -27,6 +22,7 @@ import type { TaskProps } from '../../task';
 import { TaskHint } from '../../TaskHint';
 import { TouchSurface } from '../../TouchSurface';
 import { useTapTask } from '../../useTapTask';
+import { useOpenTrial } from '../useOpenTrial';
 
 const HIGHLIGHT_TIMING = createTiming(500);
 const HINT_AREA_HEIGHT = 40;
@@ -53,11 +49,7 @@ export function InterferenceTask({
   const padHighlights = { left: useSharedValue(0), right: useSharedValue(0) };
 
   const { trialIndex, trialElapsedMs } = clock;
-  const openTrial = useDerivedValue(() => {
-    const trial = trials[trialIndex.get()];
-    const isAnswered = answeredTrialIndex.get() === trialIndex.get();
-    return trial && !isAnswered && trialElapsedMs.get() < trial.windowMs ? trial : undefined;
-  });
+  const openTrial = useOpenTrial(trials, clock, answeredTrialIndex);
   const fixationStyle = useAnimatedStyle(() => {
     const trial = trials[trialIndex.get()];
     return { opacity: trial && trialElapsedMs.get() < trial.windowMs ? 0 : 1 };

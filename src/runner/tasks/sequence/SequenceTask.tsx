@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { playHaptic } from '@/components/haptics';
-import { Text } from '@/components/Text';
 import { getRoundResult, getSequencePhase, type RoundResult } from '@/domain/tasks/sequence';
 import type { ColorName } from '@/theme/themes';
 import { spacing } from '@/theme/tokens';
@@ -17,6 +16,7 @@ import { getTileMark } from './tileMarks';
 import { useSequenceTask } from './useSequenceTask';
 import type { DrillProps } from '../../task';
 import { TaskHint } from '../../TaskHint';
+import { RoundPrompt } from '../RoundPrompt';
 
 /** The height of the prompt above the grid, and of the dots and the hint below it. */
 const LABELS_HEIGHT = 190;
@@ -68,14 +68,10 @@ export function SequenceTask(props: DrillProps): ReactNode {
 
   return (
     <View style={styles.task}>
-      <View style={styles.prompt}>
-        <Text variant="overline" color="textSecondary" allowFontScaling={false}>
-          Round {finishedRounds.length + 1}
-        </Text>
-        <Text variant="subtitle" allowFontScaling={false}>
-          {feedback?.prompt ?? (isCue ? 'Watch the order' : 'Your turn')}
-        </Text>
-      </View>
+      <RoundPrompt
+        roundLabel={`Round ${finishedRounds.length + 1}`}
+        prompt={feedback?.prompt ?? (isCue ? 'Watch the order' : 'Your turn')}
+      />
       <TileGrid size={gridSize} renderTile={renderTile} />
       <View style={styles.dots}>
         {round.tileIndexes.map((_, stepIndex) => (
@@ -102,6 +98,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingBottom: 44,
   },
-  prompt: { alignItems: 'center' },
   dots: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -4,7 +4,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Badge } from '@/components/Badge';
 import { playHaptic } from '@/components/haptics';
-import { Text } from '@/components/Text';
 import { countWhere } from '@/core/array';
 import type { Point, Size } from '@/core/math';
 import { findNearestDot, type TrackingPhase } from '@/domain/tasks/tracking';
@@ -14,6 +13,7 @@ import { radii, spacing } from '@/theme/tokens';
 import type { DotAppearance } from './DotShape';
 import { MovingDot } from './MovingDot';
 import { useTrackingRound, type TrackingRoundOptions } from './useTrackingRound';
+import { RoundPrompt } from '../RoundPrompt';
 
 /** The height of the prompt above the arena and the counter below it. */
 const LABELS_HEIGHT = 130;
@@ -75,14 +75,10 @@ export function TrackingRoundView({
 
   return (
     <View style={styles.round}>
-      <View style={styles.prompt}>
-        <Text variant="overline" color="textSecondary" allowFontScaling={false}>
-          Round {options.roundIndex + 1} of {roundCount}
-        </Text>
-        <Text variant="subtitle" align="center" allowFontScaling={false}>
-          {getPrompt(phase, targetCount, correctCount)}
-        </Text>
-      </View>
+      <RoundPrompt
+        roundLabel={`Round ${options.roundIndex + 1} of ${roundCount}`}
+        prompt={getPrompt(phase, targetCount, correctCount)}
+      />
       <GestureDetector gesture={tapGesture}>
         <View style={[styles.arena, arenaStyle]}>
           {round.paths.map((path, index) => (
@@ -105,7 +101,6 @@ export function TrackingRoundView({
 
 const styles = StyleSheet.create({
   round: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
-  prompt: { alignItems: 'center' },
   arena: { borderRadius: radii.hero },
   counter: { height: 40 },
 });
