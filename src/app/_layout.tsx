@@ -1,10 +1,9 @@
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LaunchGate } from '@/components/LaunchGate';
-import { useStackOptions } from '@/components/useStackOptions';
+import { RootStack } from '@/components/RootStack';
 import { DateFormatterProvider } from '@/hooks/DateFormatterProvider';
 import { ReduceMotionProvider } from '@/hooks/ReduceMotionProvider';
 import { StoresProvider } from '@/hooks/StoresProvider';
@@ -12,10 +11,6 @@ import { StoresProvider } from '@/hooks/StoresProvider';
 export { ErrorBoundary } from '@/components/ErrorBoundary';
 
 void SplashScreen.preventAutoHideAsync();
-
-function RootStack(): ReactNode {
-  return <Stack screenOptions={{ ...useStackOptions(), animation: 'fade' }} />;
-}
 
 export default function RootLayout(): ReactNode {
   return (

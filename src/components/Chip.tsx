@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useTheme } from '@/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { RadioOption } from './RadioOption';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
@@ -27,25 +26,20 @@ export function Chip({
   accessibilityLabel = label,
   style,
 }: ChipProps): ReactNode {
-  const { colors } = useTheme();
   const contentColor = isSelected ? 'text' : 'textSecondary';
-  const colorStyle = isSelected
-    ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
-    <Touchable
-      role="radio"
-      aria-label={accessibilityLabel}
-      aria-checked={isSelected}
-      onPress={() => onPress()}
-      style={[styles.chip, colorStyle, style]}
+    <RadioOption
+      accessibilityLabel={accessibilityLabel}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={[styles.chip, style]}
     >
       {icon && <Icon name={icon} size={14} color={contentColor} />}
       <Text variant="label" color={contentColor} style={styles.label}>
         {label}
       </Text>
-    </Touchable>
+    </RadioOption>
   );
 }
 

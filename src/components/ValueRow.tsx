@@ -14,7 +14,7 @@ interface ValueRowProps {
 export function ValueRow({ label, value, style }: ValueRowProps): ReactNode {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={[styles.row, style]}>
-      <Text color="textSecondary" style={styles.label}>
+      <Text variant="bodySmall" color="textSecondary" style={styles.label}>
         {label}
       </Text>
       <Text variant="label" align="right" style={styles.value}>
@@ -26,6 +26,6 @@ export function ValueRow({ label, value, style }: ValueRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  label: { flex: 1, fontSize: 15, lineHeight: 21 },
+  label: { flex: 1 },
   value: { maxWidth: '60%' },
 });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 export function openHome(): void {
   router.dismissTo('/');
@@ -18,7 +18,11 @@ export function openSession(sessionId: string): void {
   router.navigate({ pathname: '/session/[id]', params: { id: sessionId } });
 }
 
+export function getFinishedSessionHref(sessionId: string): Href {
+  return { pathname: '/session/[id]', params: { id: sessionId, justFinished: 'true' } };
+}
+
 /** Replaces the screen on which a session was just played with its result. */
 export function showFinishedSession(sessionId: string): void {
-  router.replace({ pathname: '/session/[id]', params: { id: sessionId, justFinished: 'true' } });
+  router.replace(getFinishedSessionHref(sessionId));
 }

@@ -12,3 +12,8 @@ export function toDateKey(date: Date): string {
 export function toTimestamp(date: Date): string {
   return formatISO(date);
 }
+
+/** Returns the calendar date of `timestamp` in the UTC offset where it was recorded. */
+export function getTimestampDateKey(timestamp: string): string {
+  return timestamp.slice(0, 'YYYY-MM-DD'.length);
+}

@@ -34,9 +34,13 @@ const schemasByKind = new Map<unknown, v.GenericSchema<unknown, Session>>(
   sessionVariantSchema.options.map((schema) => [schema.entries.kind.literal, schema]),
 );
 
+function getKind(input: unknown): unknown {
+  return typeof input === 'object' && input !== null && 'kind' in input ? input.kind : undefined;
+}
+
 /** Looks up the schema by `kind`, because `v.variant` builds an issue for each option it skips. */
 export const sessionSchema = v.lazy(
-  (input) => schemasByKind.get((input as { kind?: unknown } | null)?.kind) ?? sessionVariantSchema,
+  (input) => schemasByKind.get(getKind(input)) ?? sessionVariantSchema,
 );
 
 export type Session = v.InferOutput<typeof sessionVariantSchema>;

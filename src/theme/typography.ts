@@ -21,7 +21,9 @@ export const textStyles = {
   heading: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: medium, fontSize: 16, lineHeight: 23 },
+  bodySmall: { fontFamily: medium, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: bold, fontSize: 15, lineHeight: 21 },
+  labelSmall: { fontFamily: bold, fontSize: 13, lineHeight: 19 },
   caption: { fontFamily: medium, fontSize: 13, lineHeight: 19 },
   badge: { fontFamily: bold, fontSize: 12, lineHeight: 16 },
   overline: {

@@ -28,9 +28,8 @@ export function CalculationRow({ step, resultColor }: CalculationRowProps): Reac
     >
       <View style={!isLargeText && styles.description}>
         <Text
-          variant={resultColor ? 'label' : 'body'}
+          variant={resultColor ? 'label' : 'bodySmall'}
           color={resultColor ? 'text' : 'textSecondary'}
-          style={styles.label}
         >
           <Expression text={label} />
         </Text>
@@ -51,6 +50,5 @@ const styles = StyleSheet.create({
   step: { paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   description: { flex: 1 },
-  label: { fontSize: 15, lineHeight: 21 },
   expression: { fontSize: 14, lineHeight: 21 },
 });

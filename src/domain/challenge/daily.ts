@@ -1,3 +1,5 @@
+import { getTimestampDateKey } from '@/core/dates';
+
 import type { Session, SessionOfKind, SessionStart } from '../session';
 import type { TrialEvent } from '../trial';
 import { gradeChallenge } from './grid';
@@ -8,7 +10,7 @@ export function createUnfinishedDaily(
   start: SessionStart,
   trials: readonly TrialEvent[],
 ): SessionOfKind<'daily'> {
-  const dateKey = start.startedAt.slice(0, 'YYYY-MM-DD'.length);
+  const dateKey = getTimestampDateKey(start.startedAt);
   const result = { dateKey, ...gradeChallenge(hashDateKey(dateKey), trials) };
   return { kind: 'daily', ...start, endedAt: null, status: 'abandoned', result };
 }

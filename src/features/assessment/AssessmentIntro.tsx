@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { IntroHeading } from '@/components/IntroHeading';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
 import { ASSESSMENT_TASK_IDS, type AssessmentTaskId } from '@/domain/assessment/parameters';
 import { getWeeklyGate } from '@/domain/assessment/weeklyGate';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useSessionStore } from '@/state/StoresContext';
-import { spacing } from '@/theme/tokens';
 
 import { RetestClosedScreen } from './RetestClosedScreen';
 import { TaskInstructionCard } from './TaskInstructionCard';
@@ -33,12 +31,10 @@ export function AssessmentIntro({ onStart, onStartTutorial }: AssessmentIntroPro
       header={<ScreenHeader action="close" />}
       footer={<Button label="Begin test" onPress={onStart} />}
     >
-      <View style={styles.heading}>
-        <Text role="heading" variant="title">
-          Three short tasks
-        </Text>
-        <Text color="textSecondary">About five minutes. Be quick and accurate.</Text>
-      </View>
+      <IntroHeading
+        title="Three short tasks"
+        subtitle="About five minutes. Be quick and accurate."
+      />
       {ASSESSMENT_TASK_IDS.map((taskId) => (
         <TaskInstructionCard
           key={taskId}
@@ -49,7 +45,3 @@ export function AssessmentIntro({ onStart, onStartTutorial }: AssessmentIntroPro
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-});

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { ASSESSMENT_NAMES } from '@/components/content/assessment';
 import { Message } from '@/components/Message';
 import { closeScreen } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
@@ -21,7 +22,7 @@ export function RetestClosedScreen({ opensAt, daysRemaining }: RetestClosedScree
     <Screen
       isImmersive
       isCentered
-      header={<ScreenHeader action="close" title="Weekly re-test" />}
+      header={<ScreenHeader action="close" title={ASSESSMENT_NAMES.weekly} />}
       footer={
         <>
           <Button label="Practice a drill" onPress={() => router.dismissTo('/practice')} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { CHALLENGE_NAMES } from '@/components/content/challenge';
 import { toDateKey } from '@/core/dates';
 import { findDailySession } from '@/domain/challenge/daily';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
@@ -18,7 +19,7 @@ export function DailyChallengeIntro({ onStart }: { onStart: () => void }): React
   if (playedSession) return <Redirect href={`/session/${playedSession.id}`} />;
   return (
     <ChallengeIntro
-      title="Daily challenge"
+      title={CHALLENGE_NAMES.daily}
       limitBadge={<Badge label="One try today" icon="flash" tone="warning" />}
       secondaryAction={
         <Button

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
+import { CHALLENGE_NAMES } from '@/components/content/challenge';
 import { useSessionStart } from '@/hooks/useSessionStart';
 
 import { ChallengeIntro } from './ChallengeIntro';
@@ -12,7 +13,7 @@ export function PracticeChallengeScreen(): ReactNode {
   if (start) return <PracticeChallengeRun start={start} />;
   return (
     <ChallengeIntro
-      title="Practice challenge"
+      title={CHALLENGE_NAMES.practice_challenge}
       limitBadge={<Badge label="As often as you like" icon="infinite" />}
       onStart={startNewSession}
     />

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { playHaptic } from '@/components/haptics';
-import { showFinishedSession } from '@/components/navigation';
+import { getFinishedSessionHref, showFinishedSession } from '@/components/navigation';
 import { SECOND_MS } from '@/core/dates';
 import { getRemainingMs, isCountdownPaused } from '@/domain/focus/countdown';
 import { useIsTimedTaskOpen } from '@/hooks/useIsTimedTaskOpen';
@@ -52,7 +52,7 @@ function useResultNavigation(isEnabled: boolean): void {
     } else if (pathname === COUNTDOWN_PATH) {
       showFinishedSession(sessionId);
     } else if (!isDeferred) {
-      router.push({ pathname: '/session/[id]', params: { id: sessionId, justFinished: 'true' } });
+      router.push(getFinishedSessionHref(sessionId));
     }
   }, [isEnabled, isDeferred, pathname, sessionId, acknowledgeFinishedSession]);
 }

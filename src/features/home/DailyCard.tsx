@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ChallengeGrid } from '@/components/challenge/ChallengeGrid';
+import { CHALLENGE_NAMES } from '@/components/content/challenge';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { openSession } from '@/components/navigation';
@@ -17,7 +18,7 @@ import { spacing } from '@/theme/tokens';
 
 import { ActionCard } from './ActionCard';
 
-const TITLE = 'Daily challenge';
+const TITLE = CHALLENGE_NAMES.daily;
 
 /** Offers today's challenge, or shows the grid of today's `session`. */
 export function DailyCard({ session }: { session: SessionOfKind<'daily'> | undefined }): ReactNode {

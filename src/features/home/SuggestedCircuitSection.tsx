@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { DRILL_CONTENT } from '@/components/content/drills';
+import { formatLockedLabel } from '@/components/content/plans';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import {
@@ -36,7 +37,7 @@ export function SuggestedCircuitSection(): ReactNode {
 
   const card = (
     <Touchable
-      aria-label={hasPro ? `${title}, ${subtitle}` : `${title}, ${subtitle}, needs Fovea Pro`}
+      aria-label={formatLockedLabel(`${title}, ${subtitle}`, !hasPro)}
       onPress={() => openPractice(`/circuit/${length}`, !hasPro)}
     >
       <Card style={styles.card}>

@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import { PLAN_CONTENT } from '@/components/content/plans';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { RadioOption } from '@/components/RadioOption';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import type { Product } from '@/services/billing/billing';
-import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
 export const PLAN_OPTION_HEIGHT = 68;
@@ -25,20 +24,15 @@ export function PlanOption({
   isDisabled,
   onPress,
 }: PlanOptionProps): ReactNode {
-  const { colors } = useTheme();
   const { name, billingNote } = PLAN_CONTENT[productId];
-  const colorStyle = isSelected
-    ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
-    <Touchable
-      role="radio"
-      aria-label={`${name}, ${displayPrice}. ${billingNote}`}
-      aria-checked={isSelected}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.option, colorStyle]}
+    <RadioOption
+      accessibilityLabel={`${name}, ${displayPrice}. ${billingNote}`}
+      isSelected={isSelected}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={styles.option}
     >
       <ListRow
         leading={
@@ -52,7 +46,7 @@ export function PlanOption({
         subtitle={billingNote}
         trailing={<Text variant="heading">{displayPrice}</Text>}
       />
-    </Touchable>
+    </RadioOption>
   );
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { CIRCUIT_LENGTH_NAMES } from '@/components/content/drills';
+import { formatLockedLabel } from '@/components/content/plans';
 import { Icon } from '@/components/Icon';
 import { getCircuitMinutes, getCircuitName } from '@/components/practice/circuitText';
 import { openPractice } from '@/components/practice/practiceNavigation';
@@ -37,7 +38,7 @@ export function CircuitCard({ length, isSuggested, isLocked }: CircuitCardProps)
 
   return (
     <Touchable
-      aria-label={isLocked ? `${label}, needs Fovea Pro` : label}
+      aria-label={formatLockedLabel(label, isLocked)}
       onPress={() => openPractice(`/circuit/${length}`, isLocked)}
     >
       <Card style={[styles.card, isNarrow && styles.narrowCard, isSuggested && suggestedStyle]}>
@@ -57,11 +58,10 @@ export function CircuitCard({ length, isSuggested, isLocked }: CircuitCardProps)
           {isNarrow && lock}
         </View>
         <Text
-          variant={isSuggested ? 'label' : 'caption'}
+          variant={isSuggested ? 'labelSmall' : 'caption'}
           color={isSuggested ? 'primary' : 'textSecondary'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={styles.caption}
         >
           {caption}
         </Text>
@@ -76,5 +76,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   name: { flexShrink: 1, fontSize: 14 },
   duration: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
-  caption: { fontSize: 13, lineHeight: 19 },
 });

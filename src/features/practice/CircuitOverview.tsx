@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { CATEGORY_CONTENT } from '@/components/content/categories';
 import { DRILL_CONTENT } from '@/components/content/drills';
 import { IconTile } from '@/components/IconTile';
+import { IntroHeading } from '@/components/IntroHeading';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { getCircuitMinutes, getCircuitName } from '@/components/practice/circuitText';
@@ -20,7 +20,6 @@ import type { CircuitLength } from '@/domain/practice/records';
 import { useCircuitSuggestion } from '@/hooks/useCircuitSuggestion';
 import { useDrillRuns } from '@/hooks/useDrillRuns';
 import { useProAccess } from '@/hooks/useProAccess';
-import { spacing } from '@/theme/tokens';
 
 import { PaywallRedirect } from './PaywallRedirect';
 
@@ -58,14 +57,10 @@ export function CircuitOverview({ length, onStart }: CircuitOverviewProps): Reac
       header={<ScreenHeader action="close" />}
       footer={<Button label="Start circuit" icon="play" onPress={() => onStart(plan)} />}
     >
-      <View style={styles.heading}>
-        <Text role="heading" variant="title">
-          {getCircuitName(length)}
-        </Text>
-        <Text color="textSecondary">
-          {`${steps.length} drills, about ${getCircuitMinutes(length)} minutes.`}
-        </Text>
-      </View>
+      <IntroHeading
+        title={getCircuitName(length)}
+        subtitle={`${steps.length} drills, about ${getCircuitMinutes(length)} minutes.`}
+      />
       <ListCard>
         <ListRow
           leading={reasonIcon}
@@ -93,7 +88,3 @@ export function CircuitOverview({ length, onStart }: CircuitOverviewProps): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_CONTENT } from '@/components/content/categories';
 import { DRILL_CONTENT } from '@/components/content/drills';
+import { formatLockedLabel } from '@/components/content/plans';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { DrillIcon } from '@/components/practice/DrillIcon';
@@ -29,12 +30,12 @@ export function DrillRow({ progress, isLocked }: DrillRowProps): ReactNode {
       leading={<DrillIcon drillId={drillId} />}
       title={name}
       subtitle={categoryName}
-      accessibilityLabel={isLocked ? `${label}, needs Fovea Pro` : label}
+      accessibilityLabel={formatLockedLabel(label, isLocked)}
       onPress={() => openPractice(`/drill/${drillId}`, isLocked)}
       trailing={
         <View style={styles.trailing}>
           <View style={styles.progress}>
-            <Text variant="label" color="textSecondary" style={styles.level}>
+            <Text variant="labelSmall" color="textSecondary">
               {`Level ${level}`}
             </Text>
             <View style={styles.stars}>
@@ -57,6 +58,5 @@ export function DrillRow({ progress, isLocked }: DrillRowProps): ReactNode {
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   progress: { alignItems: 'flex-end' },
-  level: { fontSize: 13, lineHeight: 19 },
   stars: { flexDirection: 'row', gap: 1 },
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 
 import { Columns } from '@/components/Columns';
+import { CHALLENGE_NAMES } from '@/components/content/challenge';
 import { IconTile } from '@/components/IconTile';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
@@ -68,7 +69,7 @@ export function PracticeScreen(): ReactNode {
           <ListRow
             hasChevron
             leading={<IconTile icon="flash-outline" color="consistency" />}
-            title="Practice challenge"
+            title={CHALLENGE_NAMES.practice_challenge}
             subtitle="20 seconds, any time"
             onPress={() => router.navigate('/challenge')}
           />

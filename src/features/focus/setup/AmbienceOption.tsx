@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { AMBIENCE_CONTENT } from '@/components/content/focus';
 import { Icon } from '@/components/Icon';
+import { RadioOption } from '@/components/RadioOption';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import type { Ambience } from '@/domain/focus/records';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 
 interface AmbienceOptionProps {
@@ -17,27 +16,22 @@ interface AmbienceOptionProps {
 }
 
 export function AmbienceOption({ ambience, isSelected, onPress }: AmbienceOptionProps): ReactNode {
-  const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { label, icon } = AMBIENCE_CONTENT[ambience];
   const contentColor = isSelected ? 'text' : 'textSecondary';
-  const colorStyle = isSelected
-    ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
-    <Touchable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={() => onPress()}
-      style={[styles.option, isLargeText && styles.halfWidth, colorStyle]}
+    <RadioOption
+      accessibilityLabel={label}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={[styles.option, isLargeText && styles.halfWidth]}
     >
       <Icon name={icon} size={24} color={contentColor} />
       <Text variant="badge" color={contentColor} align="center">
         {label}
       </Text>
-    </Touchable>
+    </RadioOption>
   );
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
+import { formatLockedLabel } from '@/components/content/plans';
 import { Section } from '@/components/Section';
 import { isLengthLocked } from '@/domain/focus/plan';
 import { FOCUS_LENGTHS_MIN, type FocusLengthMin } from '@/domain/focus/records';
@@ -31,7 +32,7 @@ export function LengthPicker({ selectedMin, hasPro, onSelect }: LengthPickerProp
             <Chip
               key={lengthMin}
               label={label}
-              accessibilityLabel={isLocked ? `${label}, needs Fovea Pro` : label}
+              accessibilityLabel={formatLockedLabel(label, isLocked)}
               icon={isLocked ? 'lock-closed' : undefined}
               isSelected={lengthMin === selectedMin}
               onPress={() => onSelect(lengthMin)}

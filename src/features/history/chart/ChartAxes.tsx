@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AxisLabel } from '@/components/AxisLabel';
 import { Divider } from '@/components/Divider';
 
-import { AxisLabel } from './AxisLabel';
 import { getScoreY } from './chartGeometry';
 
 const GRID_SCORES = [100, 50, 0];

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { groupItems } from '@/core/array';
 import type { DateFormatter } from '@/core/dateFormatter';
-import { toDateKey } from '@/core/dates';
+import { getTimestampDateKey, toDateKey } from '@/core/dates';
 import type { Session } from '@/domain/session';
 
 import { isInCurrentYear } from '../currentYear';
@@ -26,9 +26,7 @@ export type HistoryItem = DayItem | SessionItem;
  * the time zone in which it started, so travel never moves it to another day.
  */
 export function createHistoryItems(sessions: readonly Session[]): HistoryItem[] {
-  const days = [
-    ...groupItems(sessions, ({ startedAt }) => startedAt.slice(0, 'YYYY-MM-DD'.length)),
-  ];
+  const days = [...groupItems(sessions, ({ startedAt }) => getTimestampDateKey(startedAt))];
   return days
     .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? 1 : -1))
     .flatMap(([dateKey, daySessions]): HistoryItem[] => [

@@ -3,9 +3,11 @@ import {
   describeDelta,
   INVALID_REASON_TITLES,
 } from '@/components/content/assessment';
-import { CIRCUIT_LENGTH_NAMES, DRILL_CONTENT } from '@/components/content/drills';
+import { CHALLENGE_NAMES } from '@/components/content/challenge';
+import { DRILL_CONTENT } from '@/components/content/drills';
 import { formatShortFocusTime } from '@/components/content/focus';
 import type { IconName } from '@/components/Icon';
+import { getCircuitName } from '@/components/practice/circuitText';
 import { formatAccuracy } from '@/components/practice/formatAccuracy';
 import { formatCount } from '@/core/format';
 import type { AssessmentResult } from '@/domain/assessment/records';
@@ -51,7 +53,7 @@ function summarizeChallenge(
   return {
     icon: kind === 'daily' ? 'flash' : 'flash-outline',
     iconColor: 'consistency',
-    title: kind === 'daily' ? 'Daily challenge' : 'Practice challenge',
+    title: CHALLENGE_NAMES[kind],
     subtitle: status === 'completed' ? startTime : `${startTime} · left early`,
     value: `${result.hits}/${CELL_COUNT}`,
   };
@@ -79,7 +81,7 @@ function summarizeCircuit({ status, result }: SessionOfKind<'circuit'>): Session
   return {
     icon: 'repeat',
     iconColor: 'responseControl',
-    title: `${CIRCUIT_LENGTH_NAMES[length]} circuit`,
+    title: getCircuitName(length),
     subtitle:
       status === 'completed' ? plannedDrills : `${runs.length} of ${plannedDrills} · ended early`,
     value: formatAccuracy(getMeanAccuracy(runs)),

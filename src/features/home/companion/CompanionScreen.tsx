@@ -8,6 +8,7 @@ import { MetricCard } from '@/components/MetricCard';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
+import { pluralizeNoun } from '@/core/format';
 import { CLARITY_PER_ASSESSMENT, FOCUS_MINUTES_PER_CLARITY, MAX_CLARITY } from '@/domain/companion';
 import { useCompanionProgress } from '@/hooks/useCompanionProgress';
 import { spacing } from '@/theme/tokens';
@@ -37,11 +38,11 @@ export function CompanionScreen(): ReactNode {
       <Columns>
         <MetricCard
           value={String(assessmentsDone)}
-          label={`${assessmentsDone === 1 ? 'test' : 'tests'} · +${assessmentClarity}`}
+          label={`${pluralizeNoun(assessmentsDone, 'test')} · +${assessmentClarity}`}
         />
         <MetricCard
           value={String(focusMinutes)}
-          label={`focus ${focusMinutes === 1 ? 'minute' : 'minutes'} · +${focusClarity}`}
+          label={`focus ${pluralizeNoun(focusMinutes, 'minute')} · +${focusClarity}`}
         />
       </Columns>
       <ListCard>

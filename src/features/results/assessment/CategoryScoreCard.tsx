@@ -38,7 +38,7 @@ export function CategoryScoreCard({ session, category }: CategoryScoreCardProps)
         {!result.valid && <Badge label="Invalid test" tone="warning" />}
       </View>
       <ScoreBar score={score} color={color} />
-      <Text color="textSecondary" style={styles.explanation}>
+      <Text variant="bodySmall" color="textSecondary" style={styles.explanation}>
         {explanation}
       </Text>
     </Card>
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   score: { flexGrow: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  explanation: { marginTop: 2, fontSize: 15, lineHeight: 21 },
+  explanation: { marginTop: 2 },
 });

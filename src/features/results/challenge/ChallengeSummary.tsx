@@ -5,6 +5,7 @@ import { ChallengeGrid } from '@/components/challenge/ChallengeGrid';
 import { Columns } from '@/components/Columns';
 import { MetricCard } from '@/components/MetricCard';
 import { Text } from '@/components/Text';
+import { pluralizeNoun } from '@/core/format';
 import { CELL_COUNT, type ChallengeResult } from '@/domain/challenge/records';
 
 const MAX_CELL_SIZE = 56;
@@ -36,12 +37,9 @@ export function ChallengeSummary({ result, dateLabel, note }: ChallengeSummaryPr
       </View>
       <ChallengeGrid grid={grid} cellSize={cellSize} columnCount={CELL_COUNT / 2} />
       <Columns>
-        <MetricCard value={String(hits)} label={hits === 1 ? 'Hit' : 'Hits'} />
-        <MetricCard value={String(misses)} label={misses === 1 ? 'Miss' : 'Misses'} />
-        <MetricCard
-          value={String(falseTaps)}
-          label={falseTaps === 1 ? 'False tap' : 'False taps'}
-        />
+        <MetricCard value={String(hits)} label={pluralizeNoun(hits, 'Hit')} />
+        <MetricCard value={String(misses)} label={pluralizeNoun(misses, 'Miss', 'Misses')} />
+        <MetricCard value={String(falseTaps)} label={pluralizeNoun(falseTaps, 'False tap')} />
       </Columns>
       <Text variant="caption" color="textSecondary" align="center">
         {note}

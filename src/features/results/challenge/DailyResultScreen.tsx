@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { CHALLENGE_NAMES } from '@/components/content/challenge';
 import { closeScreen } from '@/components/navigation';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -9,6 +10,7 @@ import { toDateKey } from '@/core/dates';
 import { formatShareText } from '@/domain/challenge/grid';
 import type { SessionOfKind } from '@/domain/session';
 import { useDateFormatter } from '@/hooks/DateFormatterProvider';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useServices } from '@/state/ServicesContext';
 
@@ -25,28 +27,25 @@ function getNote(isCompleted: boolean, isToday: boolean): string {
 export function DailyResultScreen({ session }: { session: SessionOfKind<'daily'> }): ReactNode {
   const { sharing } = useServices();
   const { formatLongDate } = useDateFormatter();
-  const [hasShareFailed, setHasShareFailed] = useState(false);
   const { result, status } = session;
   const isToday = result.dateKey === toDateKey(useCurrentDate());
-
-  function shareGrid(): void {
-    setHasShareFailed(false);
-    sharing.shareText(formatShareText(result.dateKey, result)).catch(() => setHasShareFailed(true));
-  }
+  const gridShare = useAsyncAction(() =>
+    sharing.shareText(formatShareText(result.dateKey, result)),
+  );
 
   return (
     <Screen
       isImmersive
       isCentered
-      header={<ScreenHeader action="close" title="Daily challenge" />}
+      header={<ScreenHeader action="close" title={CHALLENGE_NAMES.daily} />}
       footer={
         <>
-          <Button label="Share grid" icon="share-outline" onPress={shareGrid} />
+          <Button label="Share grid" icon="share-outline" onPress={gridShare.runAction} />
           <Button label="Done" variant="secondary" onPress={closeScreen} />
         </>
       }
     >
-      {hasShareFailed && (
+      {gridShare.hasFailed && (
         <Notice
           tone="error"
           title="Couldn’t open sharing"

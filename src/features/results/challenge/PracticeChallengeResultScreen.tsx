@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
+import { CHALLENGE_NAMES } from '@/components/content/challenge';
 import { closeScreen, openHome } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -45,7 +46,7 @@ export function PracticeChallengeResultScreen({
     <Screen
       isImmersive
       isCentered
-      header={<ScreenHeader action="close" title="Practice challenge" />}
+      header={<ScreenHeader action="close" title={CHALLENGE_NAMES.practice_challenge} />}
       footer={footer}
     >
       <ChallengeSummary

@@ -13,6 +13,7 @@ import { CircuitRunRow } from '@/components/practice/CircuitRunRow';
 import { describeCircuitTarget, getCircuitName } from '@/components/practice/circuitText';
 import { Section } from '@/components/Section';
 import { countWhere } from '@/core/array';
+import { pluralizeNoun } from '@/core/format';
 import { getMeanAccuracy } from '@/domain/practice/run';
 import type { SessionOfKind } from '@/domain/session';
 import { useDrillRuns } from '@/hooks/useDrillRuns';
@@ -44,10 +45,7 @@ export function CircuitResultScreen({
       <AccuracyRing accuracy={getMeanAccuracy(runs)} label="Average" />
       <Columns>
         <MetricCard value={`${runs.length} of ${drillIds.length}`} label="Drills finished" />
-        <MetricCard
-          value={String(levelUpCount)}
-          label={levelUpCount === 1 ? 'Level-up' : 'Level-ups'}
-        />
+        <MetricCard value={String(levelUpCount)} label={pluralizeNoun(levelUpCount, 'Level-up')} />
       </Columns>
       <Section title={`Drills · ${describeCircuitTarget(targetCategory)}`}>
         <ListCard>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
+import { formatLockedLabel } from '@/components/content/plans';
 import { closeScreen } from '@/components/navigation';
 import { openPaywall } from '@/components/paywallNavigation';
 import { isDrillLocked } from '@/domain/practice/catalog';
@@ -10,17 +11,17 @@ import type { DrillId } from '@/domain/practice/records';
 import { useProAccess } from '@/hooks/useProAccess';
 
 export function DrillResultActions({ drillId }: { drillId: DrillId }): ReactNode {
-  const hasPro = useProAccess();
+  const isLocked = isDrillLocked(drillId, useProAccess());
   const path = `/drill/${drillId}` as const;
 
   return (
     <Columns>
       <Button label="Done" variant="secondary" onPress={closeScreen} />
-      {isDrillLocked(drillId, hasPro) ? (
+      {isLocked ? (
         <Button
           label="Go again"
           icon="lock-closed"
-          accessibilityLabel="Go again, needs Fovea Pro"
+          accessibilityLabel={formatLockedLabel('Go again', isLocked)}
           onPress={() => openPaywall(path)}
         />
       ) : (

@@ -6,6 +6,7 @@ import { MetricCard } from '@/components/MetricCard';
 import { DrillLevelCard } from '@/components/practice/DrillLevelCard';
 import { describeLevelReason } from '@/components/practice/levelText';
 import { NewStarBadge } from '@/components/practice/NewStarBadge';
+import { pluralizeNoun } from '@/core/format';
 import { getStarOutcome } from '@/domain/practice/outcome';
 import type { SessionOfKind } from '@/domain/session';
 import { useDrillRuns } from '@/hooks/useDrillRuns';
@@ -38,10 +39,7 @@ export function DrillResultScreen({ session, isJustFinished }: DrillResultScreen
           value={meanResponseMs === null ? 'None' : `${meanResponseMs} ms`}
           label={`Mean ${responseTimeName}`}
         />
-        <MetricCard
-          value={String(errorCount)}
-          label={errorCount === 1 ? errorName : `${errorName}s`}
-        />
+        <MetricCard value={String(errorCount)} label={pluralizeNoun(errorCount, errorName)} />
       </Columns>
       <DrillLevelCard
         drillId={drillId}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { formatCount } from '@/core/format';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSessionStore, useUserDataStore } from '@/state/StoresContext';
 
-import { useAsyncAction } from '../useAsyncAction';
 import { OperationCard } from './OperationCard';
 
 export function CreateBackupCard(): ReactNode {

@@ -5,9 +5,9 @@ import { playHaptic } from '@/components/haptics';
 import { Notice } from '@/components/Notice';
 import { formatCount } from '@/core/format';
 import type { BackupParseResult } from '@/data/backup';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useUserDataStore } from '@/state/StoresContext';
 
-import { useAsyncAction } from '../useAsyncAction';
 import { OperationCard } from './OperationCard';
 import { RejectionNotice } from './RejectionNotice';
 import { RestoreSheet } from './RestoreSheet';

@@ -6,9 +6,9 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { Backup } from '@/data/backup';
 import { useDateFormatter } from '@/hooks/DateFormatterProvider';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useUserDataStore } from '@/state/StoresContext';
 
-import { useAsyncAction } from '../useAsyncAction';
 import { RestoreSummary } from './RestoreSummary';
 
 interface RestoreSheetProps {

@@ -32,9 +32,7 @@ export function DeltaScale(): ReactNode {
             aria-label={`${label}: ${range}`}
             style={[styles.interval, { backgroundColor: colors[container] }]}
           >
-            <Text variant="label" style={styles.label}>
-              {label}
-            </Text>
+            <Text variant="labelSmall">{label}</Text>
             <Text variant="badge" color={content}>
               {range}
             </Text>
@@ -49,5 +47,4 @@ const styles = StyleSheet.create({
   scale: { gap: 2, borderRadius: radii.tile, overflow: 'hidden' },
   row: { flexDirection: 'row' },
   interval: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.md },
-  label: { fontSize: 13 },
 });

@@ -1,16 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/Text';
 
 export function Paragraph({ children }: PropsWithChildren): ReactNode {
   return (
-    <Text color="textSecondary" style={styles.paragraph}>
+    <Text variant="bodySmall" color="textSecondary">
       {children}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  paragraph: { fontSize: 15, lineHeight: 22 },
-});

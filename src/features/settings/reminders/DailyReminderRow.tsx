@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { CHALLENGE_NAMES } from '@/components/content/challenge';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
@@ -21,7 +22,7 @@ export function DailyReminderRow(): ReactNode {
   return (
     <>
       <ListRow
-        title="Daily challenge"
+        title={CHALLENGE_NAMES.daily}
         leading={<Icon name="flash-outline" color="primary" />}
         trailing={
           <View style={styles.controls}>
@@ -35,7 +36,7 @@ export function DailyReminderRow(): ReactNode {
               </Touchable>
             )}
             <Toggle
-              accessibilityLabel="Daily challenge reminder"
+              accessibilityLabel={`${CHALLENGE_NAMES.daily} reminder`}
               isOn={time !== null}
               onChange={(isEnabled) => setReminderEnabled('dailyReminder', isEnabled)}
             />

@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { Notice } from '@/components/Notice';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useReminderStore } from '@/state/StoresContext';
 
 /** Explains why an enabled reminder cannot arrive. It renders nothing when reminders work. */
@@ -10,15 +11,7 @@ export function ReminderNotice(): ReactNode {
   const hasSyncFailed = useReminderStore((state) => state.hasSyncFailed);
   const requestPermission = useReminderStore((state) => state.requestPermission);
   const syncReminders = useReminderStore((state) => state.syncReminders);
-  const [hasLinkFailed, setHasLinkFailed] = useState(false);
-
-  async function openSystemSettings(): Promise<void> {
-    try {
-      await Linking.openSettings();
-    } catch {
-      setHasLinkFailed(true);
-    }
-  }
+  const settingsLink = useAsyncAction(() => Linking.openSettings());
 
   if (permission === 'denied') {
     return (
@@ -26,11 +19,11 @@ export function ReminderNotice(): ReactNode {
         icon="notifications-off-outline"
         title="Notifications are off"
         message={
-          hasLinkFailed
+          settingsLink.hasFailed
             ? 'System settings didn’t open. Open them from your home screen and allow notifications for Fovea.'
             : 'Reminders can’t arrive until you allow notifications for Fovea. Everything else works without them.'
         }
-        action={{ label: 'Open system settings', onPress: () => void openSystemSettings() }}
+        action={{ label: 'Open system settings', onPress: settingsLink.runAction }}
       />
     );
   }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ASSESSMENT_NAMES } from '@/components/content/assessment';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import type { DateFormatter } from '@/core/dateFormatter';
@@ -33,12 +34,12 @@ export function WeeklyReminderRow(): ReactNode {
 
   return (
     <ListRow
-      title="Weekly re-test"
+      title={ASSESSMENT_NAMES.weekly}
       subtitle={isOn ? describeSchedule(sessions, now, formatter) : undefined}
       leading={<Icon name="calendar-clear-outline" color="primary" />}
       trailing={
         <Toggle
-          accessibilityLabel="Weekly re-test reminder"
+          accessibilityLabel={`${ASSESSMENT_NAMES.weekly} reminder`}
           isOn={isOn}
           onChange={(isEnabled) => setReminderEnabled('weeklyReminder', isEnabled)}
         />

@@ -6,9 +6,8 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { formatCount } from '@/core/format';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSessionStore, useUserDataStore } from '@/state/StoresContext';
-
-import { useAsyncAction } from '../useAsyncAction';
 
 const CONFIRMATION_TEXT = 'DELETE';
 

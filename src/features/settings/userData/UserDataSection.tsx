@@ -7,10 +7,10 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useUserDataStore } from '@/state/StoresContext';
 import { useTheme } from '@/theme/ThemeContext';
 
-import { useAsyncAction } from '../useAsyncAction';
 import { DeleteDataSheet } from './DeleteDataSheet';
 
 export function UserDataSection(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { AxisLabel } from '@/components/AxisLabel';
 import { spacing } from '@/theme/tokens';
 
-import { PLOT_HEIGHT, PLOT_INSET, type TimeAxis } from './timeAxis';
+import { PLOT_HEIGHT, type TimeAxis } from './timeAxis';
 
 interface ResponseTimePlotProps {
   axis: TimeAxis;
@@ -17,16 +17,7 @@ export function ResponseTimePlot({ axis, children }: ResponseTimePlotProps): Rea
     <View style={styles.plot}>
       <View style={styles.ticks}>
         {axis.ticksMs.map((tickMs) => (
-          <Text
-            key={tickMs}
-            color="textSecondary"
-            align="right"
-            isTabular
-            maxFontSizeMultiplier={1.3}
-            style={styles.tick}
-          >
-            {tickMs}
-          </Text>
+          <AxisLabel key={tickMs}>{tickMs}</AxisLabel>
         ))}
       </View>
       {children}
@@ -36,6 +27,10 @@ export function ResponseTimePlot({ axis, children }: ResponseTimePlotProps): Rea
 
 const styles = StyleSheet.create({
   plot: { flexDirection: 'row', gap: spacing.sm },
-  ticks: { height: PLOT_HEIGHT, minWidth: 28, justifyContent: 'space-between' },
-  tick: { fontSize: 11, lineHeight: 2 * PLOT_INSET },
+  ticks: {
+    height: PLOT_HEIGHT,
+    minWidth: 28,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
 });

@@ -7,9 +7,7 @@ import { spacing } from '@/theme/tokens';
 export function SeriesHeading({ title, summary }: { title: string; summary: string }): ReactNode {
   return (
     <View style={styles.heading}>
-      <Text variant="label" style={styles.title}>
-        {title}
-      </Text>
+      <Text variant="labelSmall">{title}</Text>
       <Text variant="caption" color="textSecondary">
         {summary}
       </Text>
@@ -25,5 +23,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginBottom: 6,
   },
-  title: { fontSize: 13, lineHeight: 19 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { AxisLabel } from '@/components/AxisLabel';
 import type { ResponseTimeSpread } from '@/domain/assessment/measures';
 import type { ColorName } from '@/theme/themes';
 
@@ -31,12 +31,8 @@ export function SpreadPlot({ responseTimesMs, spread, color }: SpreadPlotProps):
         color={color}
       >
         <View style={styles.labels}>
-          <Text color="textSecondary" style={styles.label}>
-            Start
-          </Text>
-          <Text color="textSecondary" style={styles.label}>
-            End
-          </Text>
+          <AxisLabel>Start</AxisLabel>
+          <AxisLabel>End</AxisLabel>
         </View>
       </ScatterPanel>
     </ResponseTimePlot>
@@ -45,5 +41,4 @@ export function SpreadPlot({ responseTimesMs, spread, color }: SpreadPlotProps):
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
-  label: { fontSize: 11, lineHeight: 16 },
 });

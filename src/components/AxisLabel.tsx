@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { Text } from './Text';
 
-/** The plot has a fixed height, so its labels grow less than other text. */
+export const AXIS_LABEL_HEIGHT = 16;
+
+/** A plot has a fixed height, so its labels grow less than other text. */
 const MAX_FONT_SCALE = 1.3;
 
 export function AxisLabel({ children }: { children: string | number }): ReactNode {
@@ -11,6 +13,7 @@ export function AxisLabel({ children }: { children: string | number }): ReactNod
     <Text
       variant="caption"
       color="textSecondary"
+      isTabular
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={styles.label}
     >
@@ -20,5 +23,5 @@ export function AxisLabel({ children }: { children: string | number }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 11, lineHeight: 15 },
+  label: { fontSize: 11, lineHeight: AXIS_LABEL_HEIGHT },
 });

@@ -1,0 +1,8 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useStackOptions } from './useStackOptions';
+
+export function RootStack(): ReactNode {
+  return <Stack screenOptions={{ ...useStackOptions(), animation: 'fade' }} />;
+}
