@@ -58,8 +58,12 @@ export async function captureFrame(page: Page, name: string) {
   });
 }
 
-/** Lets entry animations finish, then saves the frame. */
-export async function captureScreen(page: Page, name: string) {
-  await page.clock.runFor(SETTLE_MS);
+export async function captureFrameAfter(page: Page, delayMs: number, name: string) {
+  await page.clock.runFor(delayMs);
   await captureFrame(page, name);
+}
+
+/** Lets entry animations finish, then saves the frame. */
+export function captureScreen(page: Page, name: string) {
+  return captureFrameAfter(page, SETTLE_MS, name);
 }

@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { buildDrillSession } from '@test/builders';
-import { seedStorage } from '@test/seedStorage';
-import { createFakeStorage } from '@test/storage.fake';
-
-import { captureFrame, openApp, pauseClock, pressButton, test } from '../fixtures';
+import { startDrill } from '../drill';
+import { captureFrame, captureFrameAfter, pressButton, test } from '../fixtures';
 import {
   findShownTestId,
   runUntil,
@@ -13,25 +10,6 @@ import {
   skipIntroCard,
   tapAt,
 } from '../participant';
-
-async function captureAfter(page: Page, delayMs: number, name: string) {
-  await page.clock.runFor(delayMs);
-  await captureFrame(page, name);
-}
-
-/** Stores a finished run that ended at `level`, then starts the drill. */
-async function startDrill(page: Page, drillId: string, level: number) {
-  const storage = createFakeStorage();
-  const sessions = [buildDrillSession({ drillId, levelAfter: level, daysAgo: 1 })];
-  await seedStorage(storage, { sessions });
-  await page.addInitScript(
-    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
-    [...storage.values],
-  );
-  await openApp(page, `/drill/${drillId}?subscription=active`);
-  await pauseClock(page);
-  await pressButton(page, 'Start drill');
-}
 
 async function tapShownView(page: Page, testIdPrefix: string) {
   await tapAt(page, page.getByTestId(await runUntilShown(page, testIdPrefix)));
@@ -72,56 +50,56 @@ async function tapPost(page: Page, variant: string) {
 
 test('Bait', async ({ page }) => {
   await startDrill(page, 'bait', 1);
-  await captureAfter(page, 400, 'bait-intro-card');
+  await captureFrameAfter(page, 400, 'bait-intro-card');
   await skipIntroCard(page);
   await tapShownView(page, 'shape-target');
-  await captureAfter(page, 120, 'bait-correct');
+  await captureFrameAfter(page, 120, 'bait-correct');
 
   await runUntilShown(page, 'shape-distractor');
   await captureFrame(page, 'bait-play');
   await tapShownView(page, 'shape-distractor');
-  await captureAfter(page, 120, 'bait-incorrect');
+  await captureFrameAfter(page, 120, 'bait-incorrect');
   await runUntilShown(page, 'feedback-missed');
   await captureFrame(page, 'bait-missed');
 });
 
 test('Sequence', async ({ page }) => {
   await startDrill(page, 'sequence', 1);
-  await captureAfter(page, 400, 'sequence-intro-card');
+  await captureFrameAfter(page, 400, 'sequence-intro-card');
   await skipIntroCard(page);
   const testIds = await watchTiles(page);
   await tapTiles(page, testIds.slice(0, 2));
-  await captureAfter(page, 80, 'sequence-recall');
+  await captureFrameAfter(page, 80, 'sequence-recall');
   await tapTiles(page, testIds.slice(2));
-  await captureAfter(page, 200, 'sequence-correct');
+  await captureFrameAfter(page, 200, 'sequence-correct');
 
   const [firstTestId] = await watchTiles(page);
   await tapTiles(page, [firstTestId, firstTestId]);
-  await captureAfter(page, 200, 'sequence-incorrect');
+  await captureFrameAfter(page, 200, 'sequence-incorrect');
   await runUntilShown(page, 'tile-cue');
-  await captureAfter(page, 800, 'sequence-play');
+  await captureFrameAfter(page, 800, 'sequence-play');
   await page.clock.runFor(5800);
   await runUntilVisible(page, page.getByText('Out of time'));
-  await captureAfter(page, 200, 'sequence-missed');
+  await captureFrameAfter(page, 200, 'sequence-missed');
 });
 
 test('The Feed', async ({ page }) => {
   await startDrill(page, 'feed', 1);
-  await captureAfter(page, 400, 'feed-intro-card');
+  await captureFrameAfter(page, 400, 'feed-intro-card');
   await skipIntroCard(page);
-  await captureAfter(page, 7700, 'feed-play');
+  await captureFrameAfter(page, 7700, 'feed-play');
   await runUntilShown(page, 'feedback-missed');
   await captureFrame(page, 'feed-missed');
 
   await tapPost(page, 'bookmarked');
-  await captureAfter(page, 120, 'feed-correct');
+  await captureFrameAfter(page, 120, 'feed-correct');
   await tapPost(page, 'salient');
-  await captureAfter(page, 120, 'feed-incorrect');
+  await captureFrameAfter(page, 120, 'feed-incorrect');
 
   await pressButton(page, 'Pause');
   await pressButton(page, 'Resume');
   await skipIntroCard(page);
-  await captureAfter(page, 2400, 'feed-resumed');
+  await captureFrameAfter(page, 2400, 'feed-resumed');
 });
 
 for (const { drillId, testIdPrefix } of [
@@ -133,6 +111,6 @@ for (const { drillId, testIdPrefix } of [
     await startDrill(page, drillId, 10);
     await skipIntroCard(page);
     await runUntilShown(page, testIdPrefix);
-    await captureAfter(page, 800, `${drillId}-level-10`);
+    await captureFrameAfter(page, 800, `${drillId}-level-10`);
   });
 }

@@ -1,9 +1,9 @@
 import { addSeconds } from 'date-fns/addSeconds';
 
-import { toDateKey } from '@/core/dates';
 import type { Random } from '@/core/random';
+import { createUnfinishedDaily } from '@/domain/challenge/daily';
 import { gradeChallenge } from '@/domain/challenge/grid';
-import { createChallengeSchedule, hashDateKey } from '@/domain/challenge/schedule';
+import { createChallengeSchedule } from '@/domain/challenge/schedule';
 import { completeSession, type Session, type SessionStart } from '@/domain/session';
 import type { TrialEvent } from '@/domain/trial';
 
@@ -38,15 +38,12 @@ export function createDailySimulator({
   playedTrialCount,
 }: { playedTrialCount?: number } = {}): SessionSimulator {
   return (start, { random, trialsBySessionId }) => {
-    const dateKey = toDateKey(new Date(start.startedAt));
-    const seed = hashDateKey(dateKey);
+    const { seed } = createUnfinishedDaily(start, []).result;
     const trials = simulateChallengeTrials(seed, random).slice(0, playedTrialCount);
     trialsBySessionId.set(start.id, trials);
-    return {
-      kind: 'daily',
-      ...completeSession(start, addSeconds(start.startedAt, CHALLENGE_DURATION_SEC)),
-      status: playedTrialCount === undefined ? 'completed' : 'abandoned',
-      result: { dateKey, ...gradeChallenge(seed, trials) },
-    };
+    const session = createUnfinishedDaily(start, trials);
+    if (playedTrialCount !== undefined) return session;
+    const endDate = addSeconds(start.startedAt, CHALLENGE_DURATION_SEC);
+    return { ...session, ...completeSession(start, endDate) };
   };
 }

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import { createRange } from '@/core/array';
 import { toDateKey } from '@/core/dates';
-import { planCircuit, suggestCircuit } from '@/domain/practice/circuit';
+import { createCircuitSession, planCircuit, suggestCircuit } from '@/domain/practice/circuit';
 import { applyDrillRun, deriveDrillProgress } from '@/domain/practice/progress';
 import {
   DRILL_IDS,
@@ -74,11 +74,7 @@ export function createCircuitSimulator(options: CircuitOptions = {}): SessionSim
     const runs = drillIds
       .slice(0, finishedCount)
       .map((drillId) => simulateDrillRun(drillId, state));
-    return {
-      kind: 'circuit',
-      ...completeSession(start, addMinutes(startDate, runs.length)),
-      status: runs.length === drillIds.length ? 'completed' : 'ended_early',
-      result: { length, drillIds, targetCategory, runs },
-    };
+    const plan = { length, drillIds, targetCategory };
+    return createCircuitSession(start, plan, runs, addMinutes(startDate, runs.length));
   };
 }
