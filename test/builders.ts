@@ -1,9 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 
-import { toTimestamp } from '@/core/dates';
+import { getTimestampDateKey, toTimestamp } from '@/core/dates';
 
 /** The default time of a test: Saturday, 9 January 2027, 09:41 local time. */
 export const NOW = new Date(2027, 0, 9, 9, 41);
+
+export const FOCUS_PLAN = { taskName: 'Draft the summary', plannedMin: 25, ambience: 'rain' };
 
 let sessionCount = 0;
 
@@ -63,7 +65,8 @@ export function buildPracticeChallengeSession(overrides = {}) {
 
 export function buildDailySession(overrides = {}) {
   const session = buildSession('daily', CHALLENGE_RESULT, overrides);
-  return { ...session, result: { dateKey: session.startedAt.slice(0, 10), ...session.result } };
+  const dateKey = getTimestampDateKey(session.startedAt);
+  return { ...session, result: { dateKey, ...session.result } };
 }
 
 export function buildDrillRun(overrides = {}) {
@@ -113,4 +116,61 @@ export function buildTrial(overrides = {}) {
 
 export function buildTrials(count: number, overrides = {}) {
   return Array.from({ length: count }, () => buildTrial(overrides));
+}
+
+const UNANSWERED = { responseMs: null, correct: false };
+
+/** One third of Signal Watch: 21 signals and 9 decoys. */
+export function buildSignalWatchThird(hitCount: number, falseTapCount = 0) {
+  return [
+    ...buildTrials(hitCount),
+    ...buildTrials(21 - hitCount, UNANSWERED),
+    ...buildTrials(falseTapCount, { stimulusType: 'decoy', correct: false }),
+    ...buildTrials(9 - falseTapCount, { stimulusType: 'decoy', responseMs: null }),
+  ];
+}
+
+/** A whole Signal Watch task, from the hit count of each third. */
+export function buildSignalWatchTrials(hitCounts: number[]) {
+  return hitCounts.flatMap((hitCount) => buildSignalWatchThird(hitCount));
+}
+
+export function buildSignalHits(responseTimesMs: number[]) {
+  return responseTimesMs.map((responseMs) => buildTrial({ responseMs }));
+}
+
+export function buildInterferenceTrials(stimulusType, responseTimesMs, correct = true) {
+  return responseTimesMs.map((responseMs) =>
+    buildTrial({ task: 'interference', stimulusType, responseMs, correct }),
+  );
+}
+
+export function buildTrackingTrials(
+  correctCount: number,
+  incorrectCount: number,
+  omittedCount = 0,
+) {
+  const pick = { task: 'tracking', stimulusType: 'target' };
+  return [
+    ...buildTrials(correctCount, pick),
+    ...buildTrials(incorrectCount, { ...pick, correct: false }),
+    ...buildTrials(omittedCount, { ...pick, ...UNANSWERED }),
+  ];
+}
+
+/** Trials that score 88, 59, 62, 80 and 72 in category order, for an index of 72. */
+export function buildAssessmentTrials() {
+  const signalWatchTrials = [
+    ...buildSignalWatchThird(21, 3),
+    ...buildSignalWatchThird(21, 4),
+    ...buildSignalWatchThird(19, 4),
+  ].map((trial, index) =>
+    trial.responseMs === null ? trial : { ...trial, responseMs: [300, 400, 500][index % 3] },
+  );
+  return [
+    ...signalWatchTrials,
+    ...buildInterferenceTrials('congruent', [380, 460, 540]),
+    ...buildInterferenceTrials('incongruent', [450, 540, 630]),
+    ...buildTrackingTrials(13, 4, 1),
+  ];
 }

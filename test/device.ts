@@ -48,3 +48,8 @@ export async function pressHardwareBack() {
   act(() => void listeners.some((listener) => listener()));
   await advanceTime(0);
 }
+
+export async function pressNotification(notifier, id: string) {
+  act(() => notifier.pressNotification(id));
+  await advanceTime(0);
+}

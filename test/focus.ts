@@ -1,37 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '@/core/dates';
-import { loadStores } from '@/state/lifecycle';
-import { createStores } from '@/state/stores';
-
-import { advanceTime, shiftWallClock } from './clock';
-import { createFakeServices } from './services.fake';
-
-export const FOCUS_PLAN = { taskName: 'Draft the summary', plannedMin: 25, ambience: 'rain' };
-
-export function shiftMinutes(minutes: number) {
-  shiftWallClock(minutes * MINUTE_MS);
-}
-
-/** Loads new stores over `services`, as a launch does, without rendering the app. */
-export async function launchFocusStore(services = createFakeServices()) {
-  const stores = createStores(services);
-  await loadStores(stores);
-  await advanceTime(0);
-  return {
-    services,
-    stores,
-    getFocus: stores.focusStore.getState,
-    getSessions: () => stores.sessionStore.getState().sessions,
-  };
-}
-
-export async function launchRunningFocusStore(services = createFakeServices()) {
-  const launch = await launchFocusStore(services);
-  launch.getFocus().startFocus(FOCUS_PLAN);
-  await advanceTime(0);
-  return launch;
-}
+import { launchApp } from './app';
+import { FOCUS_PLAN } from './builders';
+import { advanceTime } from './clock';
 
 export function typeTaskName(taskName: string) {
   fireEvent.changeText(screen.getByLabelText('One task'), taskName);
@@ -46,4 +17,11 @@ export async function submitFocusSetup(
   optionLabels.forEach((name) => fireEvent.press(screen.getByRole('radio', { name })));
   fireEvent.press(screen.getByRole('button', { name: 'Start focus' }));
   await advanceTime(0);
+}
+
+/** Launches the app and starts a session of FOCUS_PLAN from the setup screen. */
+export async function launchCountdown(options = {}) {
+  const app = await launchApp({ url: '/focus', ...options });
+  await submitFocusSetup(['25 min', 'Rain']);
+  return app;
 }

@@ -4,9 +4,14 @@ import { createRange } from '@/core/array';
 import { getDrillAccuracy } from '@/domain/practice/run';
 
 const SEED_COUNT = 100;
+const PAUSE_MS = 10_000;
 
 export function buildTouch(timestamp: number, point = { x: 195, y: 340 }) {
   return { timestamp, ...point };
+}
+
+export function buildTouches(timestamps: number[]) {
+  return timestamps.map((timestamp) => buildTouch(timestamp));
 }
 
 /** Returns a touch every `intervalMs` for the length of a drill. */
@@ -26,7 +31,23 @@ export function buildRecording(trials, touches = []) {
   return { presentations, touches, resumes: [] };
 }
 
+/** Delays each of `samples` that comes after a pause at `pausedAtMs`. */
+export function shiftAfterPause(samples, pausedAtMs: number) {
+  return samples.map((sample) =>
+    sample.timestamp > pausedAtMs ? { ...sample, timestamp: sample.timestamp + PAUSE_MS } : sample,
+  );
+}
+
+/** Adds a pause at `pausedAtMs` to a result of `buildRecording`. Play continues where it paused. */
+export function insertPause({ presentations, touches }, pausedAtMs: number) {
+  return {
+    presentations: shiftAfterPause(presentations, pausedAtMs),
+    touches: shiftAfterPause(touches, pausedAtMs),
+    resumes: [{ timestamp: pausedAtMs + PAUSE_MS, elapsedMs: pausedAtMs, activeMs: pausedAtMs }],
+  };
+}
+
 /** Averages, over 100 seeds, the drill accuracy of the trial events that `playDrill` returns. */
-export function getMeanAccuracy(playDrill: (seed: number) => unknown[]) {
+export function measureMeanAccuracy(playDrill: (seed: number) => unknown[]) {
   return mean(createRange(SEED_COUNT).map((seed) => getDrillAccuracy(playDrill(seed))));
 }

@@ -1,24 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/core/dates';
 
 import { launchApp, openTab, pressButton, readStoredData, remountApp } from '@test/app';
 import { buildAssessmentSession } from '@test/builders';
-import { advanceTime } from '@test/clock';
-import { suspendApp } from '@test/device';
-import { submitFocusSetup } from '@test/focus';
+import { pressNotification, suspendApp } from '@test/device';
+import { launchCountdown } from '@test/focus';
+import { openLink } from '@test/navigation';
 import { waitForTaskStart } from '@test/participant/display';
 import { playSignalWatch } from '@test/participant/signalWatch';
 
-async function openLink(href: string) {
-  act(() => router.push(href));
-  await advanceTime(0);
-}
-
-async function launchMinimizedFocus(options = {}) {
-  const app = await launchApp({ url: '/focus', ...options });
-  await submitFocusSetup(['25 min', 'Rain']);
+async function launchMinimizedFocus() {
+  const app = await launchCountdown();
   await pressButton('Minimise');
   return app;
 }
@@ -76,8 +69,7 @@ describe('a focus session', () => {
 it('opens a reminder that is pressed on the closed re-test screen', async () => {
   const app = await launchApp({ url: '/assessment', sessions: [buildAssessmentSession()] });
 
-  act(() => app.services.notifier.pressNotification('dailyReminder'));
-  await advanceTime(0);
+  await pressNotification(app.services.notifier, 'dailyReminder');
 
   expect(app.getPathname()).toBe('/daily');
 });

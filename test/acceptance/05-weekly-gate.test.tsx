@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, pressButton } from '@test/app';
 import { buildAssessmentSession } from '@test/builders';
+import { DAY_MS } from '@test/clock';
 import { suspendApp } from '@test/device';
-
-const DAY_MS = 86_400_000;
 
 function launchAfterRetest(daysAgo: number, url = '/') {
   return launchApp({ url, sessions: [buildAssessmentSession({ kind: 'weekly', daysAgo })] });

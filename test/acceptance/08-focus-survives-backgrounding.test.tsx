@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/core/dates';
 
 import { launchApp } from '../app';
+import { shiftMinutes } from '../clock';
 import { setAppState, suspendApp } from '../device';
-import { shiftMinutes, submitFocusSetup } from '../focus';
+import { submitFocusSetup } from '../focus';
 
 it('has 5:00 left after 5 of 10 minutes in the background', async () => {
   await launchApp({ url: '/focus' });

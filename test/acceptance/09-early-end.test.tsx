@@ -4,7 +4,8 @@ import { deriveCompanion } from '@/domain/companion';
 
 import { launchApp, pressButton, readStoredData } from '../app';
 import { buildFocusSession } from '../builders';
-import { shiftMinutes, submitFocusSetup } from '../focus';
+import { shiftMinutes } from '../clock';
+import { submitFocusSetup } from '../focus';
 
 async function endFocusAtFourMinutes(sessions = []) {
   const { services } = await launchApp({ url: '/focus', sessions });

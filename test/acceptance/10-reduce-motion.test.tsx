@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, openTab, pressButton } from '@test/app';
 import { buildFocusSession } from '@test/builders';
+import { shiftMinutes } from '@test/clock';
 import { hasCrossfade, hasMovement, hasSwell, sampleCompanion } from '@test/companion';
 import { setReduceMotion } from '@test/device';
-import { shiftMinutes, submitFocusSetup } from '@test/focus';
+import { submitFocusSetup } from '@test/focus';
 
 /** Focuses for 20 minutes, which adds 2 to the clarity, and returns to Home. */
 async function finishFocusSession() {

@@ -1,5 +1,6 @@
 import { buildAssessmentSession, buildDrillSession, buildTrials } from '../builders';
-import { getSessionIds, launchStores, relaunchStores } from '../userData';
+import { getSessionsAfterRelaunch, launchStores, relaunchStores } from '../stores';
+import { getSessionIds } from '../userData';
 
 const KEYS = [
   'fovea:schemaVersion',
@@ -29,7 +30,7 @@ function getCorruptCopies({ values }, key) {
 }
 
 async function loadSessionIds(services) {
-  return getSessionIds((await relaunchStores(services)).getSessionState().sessions);
+  return getSessionIds(await getSessionsAfterRelaunch(services));
 }
 
 describe.each(KEYS)('the key %s', (key) => {

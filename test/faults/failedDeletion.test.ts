@@ -1,7 +1,8 @@
 import { createRange } from '@/core/array';
 
 import { buildAssessmentSession, buildTrials } from '../builders';
-import { getUserKeys, launchStores, relaunchStores } from '../userData';
+import { launchStores, relaunchStores } from '../stores';
+import { getUserKeys } from '../userData';
 
 /** `activeFocus`, two months, two lists of trials and the settings. */
 const REMOVAL_COUNT = 6;
@@ -30,7 +31,7 @@ describe.each(createRange(REMOVAL_COUNT))('delete all, stopped at removal index 
 
     const relaunchedApp = await relaunchStores(app.services);
 
-    expect(app.getSessionState().sessions).toEqual(relaunchedApp.getSessionState().sessions);
+    expect(app.getSessions()).toEqual(relaunchedApp.getSessions());
   });
 
   it('completes when it is run again', async () => {

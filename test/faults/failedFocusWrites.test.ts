@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@/core/dates';
 
 import { buildDrillSession } from '../builders';
-import { shiftWallClock } from '../clock';
-import { flushPendingWork, launchStores, relaunchStores } from '../userData';
+import { flushPendingWork, shiftWallClock } from '../clock';
+import { getSessionsAfterRelaunch, launchStores } from '../stores';
 
 const earlierSession = buildDrillSession({ daysAgo: 1 });
 
@@ -31,7 +31,7 @@ describe.each([
     services.storage.failWritesAfter(successCount);
     await runFocusSession(stores);
     services.storage.clearFaults();
-    return (await relaunchStores(services)).getSessionState().sessions;
+    return getSessionsAfterRelaunch(services);
   }
 
   it('leaves the earlier session for the next launch', async () => {

@@ -2,7 +2,9 @@ import { createRange } from '@/core/array';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import { buildAssessmentSession, buildDailySession, buildTrials } from '../builders';
-import { buildBackup, flushPendingWork, launchStores, relaunchStores } from '../userData';
+import { flushPendingWork } from '../clock';
+import { getSessionsAfterRelaunch, launchStores, relaunchStores } from '../stores';
+import { buildBackup } from '../userData';
 
 const MONTH_KEY = 'fovea:sessions:2027-01';
 const TRIALS = buildTrials(2);
@@ -89,7 +91,7 @@ describe.each(SAVE_PATHS)('$name', ({ writeCount, save, retry = retryWrites, isM
     it('leaves every earlier session for the next launch', async () => {
       const { services } = await runSave(successCount);
 
-      const { sessions } = (await relaunchStores(services)).getSessionState();
+      const sessions = await getSessionsAfterRelaunch(services);
 
       expect(sessions).toEqual(expect.arrayContaining([...earlierSessions, startedDaily]));
     });

@@ -58,6 +58,12 @@ export function isShown(view) {
   return getFrameStyle(view).opacity > 0 && isMounted(view);
 }
 
+export function getShownTestIds(testId: string | RegExp) {
+  return getViews(testId)
+    .filter(isShown)
+    .map((view) => view.props.testID);
+}
+
 /** Lays out the task's area and waits for the intro card to give way to the task. */
 export async function waitForTaskStart() {
   const countdown = screen.getByLabelText(/^Starting in/);
@@ -76,6 +82,10 @@ export async function waitForStimulus(views) {
   await waitUntil(() => !views.some(isShown));
   await waitUntil(() => views.some(isShown) || !isMounted(views[0]));
   return views.find(isShown);
+}
+
+export function waitForView(testId: string | RegExp) {
+  return waitForStimulus(getViews(testId));
 }
 
 /** Calls `respond` on the first frame of each stimulus, until the task ends. */

@@ -5,8 +5,9 @@
 import { refreshStores } from '@/state/lifecycle';
 
 import { buildAssessmentSession } from '../builders';
+import { flushPendingWork } from '../clock';
 import { createFakeServices } from '../services.fake';
-import { flushPendingWork, launchStores } from '../userData';
+import { launchStores } from '../stores';
 
 afterEach(() => setTimeZone('America/New_York'));
 

@@ -9,6 +9,7 @@ import {
   buildPracticeChallengeSession,
   NOW,
 } from '@test/builders';
+import { getSessionIds } from '@test/userData';
 
 import {
   completeSession,
@@ -17,8 +18,6 @@ import {
   startSession,
   upsertSession,
 } from '../session';
-
-const getIds = (sessions) => sessions.map(({ id }) => id);
 
 describe('sessionSchema', () => {
   it.each([
@@ -77,7 +76,7 @@ describe('sortSessions', () => {
       buildDrillSession({ id: 'earlier', startedAt: '2027-01-09T09:00:00+09:00' }),
     ]);
 
-    expect(getIds(sortSessions(sessions))).toEqual(['earlier', 'later']);
+    expect(getSessionIds(sortSessions(sessions))).toEqual(['earlier', 'later']);
   });
 });
 
@@ -94,7 +93,7 @@ describe('upsertSession', () => {
   ])('inserts a session from %i days ago in order', (daysAgo, expected) => {
     const session = buildDrillSession({ id: 'new', daysAgo });
 
-    expect(getIds(upsertSession(sessions, session))).toEqual(expected);
+    expect(getSessionIds(upsertSession(sessions, session))).toEqual(expected);
   });
 
   it('replaces the session with the same id', () => {

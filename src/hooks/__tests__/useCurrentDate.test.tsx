@@ -4,12 +4,10 @@ import { renderRouter } from 'expo-router/testing-library';
 import { Text } from 'react-native';
 
 import { toDateKey } from '@/core/dates';
-import { advanceTime } from '@test/clock';
+import { advanceTime, DAY_MS } from '@test/clock';
 import { suspendApp } from '@test/device';
 
 import { useCurrentDate } from '../useCurrentDate';
-
-const DAY_MS = 86_400_000;
 
 function DateScreen() {
   return <Text testID="date">{toDateKey(useCurrentDate())}</Text>;

@@ -1,14 +1,7 @@
-import { act } from '@testing-library/react-native';
-
 import { launchApp, pressButton } from '@test/app';
-import { advanceTime } from '@test/clock';
+import { pressNotification } from '@test/device';
 import { submitFocusSetup } from '@test/focus';
 import { createFakeServices } from '@test/services.fake';
-
-async function pressNotification({ services }, id) {
-  act(() => services.notifier.pressNotification(id));
-  await advanceTime(0);
-}
 
 it.each([
   ['dailyReminder', '/daily'],
@@ -27,7 +20,7 @@ it('opens the countdown from its notification', async () => {
   await submitFocusSetup();
   await pressButton('Minimise');
 
-  await pressNotification(app, 'focusCountdown');
+  await pressNotification(app.services.notifier, 'focusCountdown');
 
   expect(app.getPathname()).toBe('/countdown');
 });
@@ -36,7 +29,7 @@ it('ignores a press during a timed task', async () => {
   const app = await launchApp({ url: '/assessment' });
   await pressButton('Begin test');
 
-  await pressNotification(app, 'dailyReminder');
+  await pressNotification(app.services.notifier, 'dailyReminder');
 
   expect(app.getPathname()).toBe('/assessment');
 });

@@ -10,7 +10,7 @@ import {
   waitForTaskEnd,
   waitForTaskStart,
 } from '@test/participant/display';
-import { readLatestSession, startDrill } from '@test/participant/drill';
+import { pauseAndResume, readLatestSession, startDrillTask } from '@test/participant/drill';
 import { getRings, playSignalWatch } from '@test/participant/signalWatch';
 import { tapSurface } from '@test/participant/touch';
 import { followDots, getDotCenter, tapDot } from '@test/participant/tracking';
@@ -22,11 +22,6 @@ async function playToFirstRing() {
   await waitForStimulus(getRings());
   await runFrames(200);
   return app;
-}
-
-async function pauseAndResume() {
-  await pressButton('Pause');
-  await pressButton('Resume');
 }
 
 it.each([
@@ -130,8 +125,7 @@ describe('Tracking', () => {
   const getDotCenters = () => getViews(/^dot-/).map(getDotCenter);
 
   it('restarts an unfinished round with new dots', async () => {
-    await startDrill('tracking');
-    await waitForTaskStart();
+    await startDrillTask('tracking');
     const firstCenters = getDotCenters();
     await runFrames(4000);
 
@@ -143,8 +137,7 @@ describe('Tracking', () => {
   });
 
   it('lets a round stand that was paused during its reveal', async () => {
-    await startDrill('tracking');
-    await waitForTaskStart();
+    await startDrillTask('tracking');
     for (const dot of (await followDots()).targets) await tapDot(dot);
 
     await pauseAndResume();

@@ -11,7 +11,7 @@ import {
   waitForTaskStart,
   waitUntil,
 } from '@test/participant/display';
-import { readLatestSession, startDrill } from '@test/participant/drill';
+import { readLatestSession, startDrillTask } from '@test/participant/drill';
 import { getArrowRows, PADS } from '@test/participant/interference';
 import { getRings, waitForClosedRing } from '@test/participant/signalWatch';
 import { pressFinger, pressSecondFinger, releaseFinger, tapSurface } from '@test/participant/touch';
@@ -121,8 +121,7 @@ describe('Signal Watch', () => {
 
 describe('Interference', () => {
   it('records the right thumb while the left thumb rests on its pad', async () => {
-    const app = await startDrill('interference');
-    await waitForTaskStart();
+    const app = await startDrillTask('interference');
     pressFinger(PADS.left);
     await waitForStimulus(getViews(/^arrows-.*-right$/));
 
@@ -133,8 +132,7 @@ describe('Interference', () => {
   });
 
   it('hides the arrows at the response', async () => {
-    await startDrill('interference');
-    await waitForTaskStart();
+    await startDrillTask('interference');
     const row = await waitForStimulus(getArrowRows());
 
     tapSurface(PADS.left);

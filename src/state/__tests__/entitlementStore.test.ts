@@ -2,16 +2,14 @@ import { createRepository } from '@/data/repository';
 import { NO_SUBSCRIPTION } from '@/services/billing/billing';
 import { NOW } from '@test/builders';
 import { createFakeServices } from '@test/services.fake';
+import { relaunchStores } from '@test/stores';
 
-import { loadStores } from '../lifecycle';
 import { createStores } from '../stores';
 
-async function launchStores({ hasPro = false } = {}) {
+async function launchEntitlementStore({ hasPro = false } = {}) {
   const services = createFakeServices();
   if (hasPro) services.billing.activateSubscription();
-  const stores = createStores(services);
-  await loadStores(stores);
-  await jest.advanceTimersByTimeAsync(0);
+  const { stores } = await relaunchStores(services);
   return { ...services, getState: stores.entitlementStore.getState };
 }
 
@@ -30,19 +28,19 @@ beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
 describe('refreshEntitlement', () => {
   it('caches the subscription that it finds at launch', async () => {
-    const { storage } = await launchStores({ hasPro: true });
+    const { storage } = await launchEntitlementStore({ hasPro: true });
 
     expect(await readCachedEntitlement(storage)).toMatchObject({ pro: true });
   });
 
   it('writes nothing for a user who stays on the free plan', async () => {
-    const { storage } = await launchStores();
+    const { storage } = await launchEntitlementStore();
 
     expect(storage.writtenKeys).toEqual([]);
   });
 
   it('caches the end of a subscription', async () => {
-    const { billing, storage, getState } = await launchStores({ hasPro: true });
+    const { billing, storage, getState } = await launchEntitlementStore({ hasPro: true });
     billing.expireSubscription();
 
     await getState().refreshEntitlement();
@@ -51,7 +49,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('applies a reply that takes just under 10 s', async () => {
-    const { billing, getState } = await launchStores({ hasPro: true });
+    const { billing, getState } = await launchEntitlementStore({ hasPro: true });
     delayEmptyReply(billing, 9999);
 
     getState().refreshEntitlement();
@@ -61,7 +59,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('keeps Pro when the reply takes over 10 s', async () => {
-    const { billing, getState } = await launchStores({ hasPro: true });
+    const { billing, getState } = await launchEntitlementStore({ hasPro: true });
     delayEmptyReply(billing, 10_001);
 
     const outcome = getState().refreshEntitlement();
@@ -72,7 +70,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('keeps Pro after an empty reply from a store that cannot list its products', async () => {
-    const { billing, getState } = await launchStores({ hasPro: true });
+    const { billing, getState } = await launchEntitlementStore({ hasPro: true });
     billing.expireSubscription();
     jest.spyOn(billing, 'getProducts').mockRejectedValue(new Error('network-error'));
 
@@ -82,7 +80,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('does not let a slow reply undo a newer purchase', async () => {
-    const { billing, getState } = await launchStores();
+    const { billing, getState } = await launchEntitlementStore();
     delayEmptyReply(billing, 5000);
     getState().refreshEntitlement();
 
@@ -93,7 +91,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('does not let a reply requested during the payment sheet undo the purchase', async () => {
-    const { billing, getState } = await launchStores();
+    const { billing, getState } = await launchEntitlementStore();
     billing.setSheetDuration(1000);
     getState().purchaseProduct('fovea_pro_annual');
     delayEmptyReply(billing, 5000);
@@ -105,7 +103,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('does not let a slow reply undo a newer refresh', async () => {
-    const { billing, getState } = await launchStores({ hasPro: true });
+    const { billing, getState } = await launchEntitlementStore({ hasPro: true });
     delayEmptyReply(billing, 5000);
     getState().refreshEntitlement();
 
@@ -129,7 +127,7 @@ describe('refreshEntitlement', () => {
 
 describe('purchaseProduct', () => {
   it('caches the purchased subscription', async () => {
-    const { storage, getState } = await launchStores();
+    const { storage, getState } = await launchEntitlementStore();
 
     await getState().purchaseProduct('fovea_pro_annual');
 
@@ -140,7 +138,7 @@ describe('purchaseProduct', () => {
   });
 
   it('shows one payment sheet for two simultaneous calls', async () => {
-    const { billing, getState } = await launchStores();
+    const { billing, getState } = await launchEntitlementStore();
 
     await Promise.all([
       getState().purchaseProduct('fovea_pro_annual'),
@@ -151,7 +149,7 @@ describe('purchaseProduct', () => {
   });
 
   it('grants Pro when the cache cannot be written', async () => {
-    const { storage, getState } = await launchStores();
+    const { storage, getState } = await launchEntitlementStore();
     storage.shouldFailWrite = () => true;
 
     await getState().purchaseProduct('fovea_pro_annual');
@@ -162,7 +160,7 @@ describe('purchaseProduct', () => {
 
 describe('restorePurchases', () => {
   it('waits for a user who stays in the sign-in prompt for a minute', async () => {
-    const { billing, getState } = await launchStores();
+    const { billing, getState } = await launchEntitlementStore();
     billing.activateSubscription();
     billing.setSheetDuration(60_000);
 
@@ -173,7 +171,7 @@ describe('restorePurchases', () => {
   });
 
   it('fails when the store times out', async () => {
-    const { billing, getState } = await launchStores();
+    const { billing, getState } = await launchEntitlementStore();
     billing.setMode('timeout');
 
     const outcome = getState().restorePurchases();

@@ -1,14 +1,12 @@
-import { NOW } from '@test/builders';
-import { advanceTime } from '@test/clock';
-import { FOCUS_PLAN, launchFocusStore, launchRunningFocusStore, shiftMinutes } from '@test/focus';
-
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
+import { FOCUS_PLAN } from '@test/builders';
+import { advanceTime, shiftMinutes } from '@test/clock';
+import { launchStores, launchRunningFocus } from '@test/stores';
 
 it.each([
   [24, 'rain'],
   [25, null],
 ])('at minute %d of 25 plays %s while the app is suspended', async (minutes, expectedSound) => {
-  const { services } = await launchRunningFocusStore();
+  const { services } = await launchRunningFocus();
 
   shiftMinutes(minutes);
 
@@ -16,48 +14,48 @@ it.each([
 });
 
 it.each(['pauseFocus', 'endFocus', 'toggleAmbience'])('stops at %s', async (actionName) => {
-  const { services, getFocus } = await launchRunningFocusStore();
+  const { services, getFocusState } = await launchRunningFocus();
 
-  await getFocus()[actionName]();
+  await getFocusState()[actionName]();
 
   expect(services.ambiencePlayer.getPlayingSound()).toBeNull();
 });
 
 it('plays until the new end time after a resume', async () => {
-  const { services, getFocus } = await launchRunningFocusStore();
-  await getFocus().pauseFocus();
+  const { services, getFocusState } = await launchRunningFocus();
+  await getFocusState().pauseFocus();
   shiftMinutes(10);
 
-  await getFocus().resumeFocus();
+  await getFocusState().resumeFocus();
   shiftMinutes(24);
 
   expect(services.ambiencePlayer.getPlayingSound()).toBe('rain');
 });
 
 it('stays off through a resume and a sync after audio focus is lost', async () => {
-  const { services, getFocus } = await launchRunningFocusStore();
+  const { services, getFocusState } = await launchRunningFocus();
 
   services.ambiencePlayer.loseAudioFocus();
-  await getFocus().pauseFocus();
-  await getFocus().resumeFocus();
-  await getFocus().syncFocus();
+  await getFocusState().pauseFocus();
+  await getFocusState().resumeFocus();
+  await getFocusState().syncFocus();
 
   expect(services.ambiencePlayer.getPlayingSound()).toBeNull();
 });
 
 it('reposts the countdown when playback starts', async () => {
-  const { services, getFocus } = await launchRunningFocusStore();
-  getFocus().toggleAmbience();
+  const { services, getFocusState } = await launchRunningFocus();
+  getFocusState().toggleAmbience();
   await services.liveCountdown.cancel();
 
-  getFocus().toggleAmbience();
+  getFocusState().toggleAmbience();
   await advanceTime(0);
 
   expect(services.liveCountdown.getDisplay()).toMatchObject({ remainingSec: 1500 });
 });
 
 it('reposts a countdown that the playback service removes just after playback starts', async () => {
-  const { services } = await launchRunningFocusStore();
+  const { services } = await launchRunningFocus();
 
   await services.liveCountdown.cancel();
   await advanceTime(2000);
@@ -70,19 +68,19 @@ describe('a preview', () => {
     [4999, 'brown'],
     [5000, null],
   ])('after %d ms plays %s', async (elapsedMs, expectedSound) => {
-    const { services, getFocus } = await launchFocusStore();
+    const { services, getFocusState } = await launchStores();
 
-    getFocus().previewAmbience('brown');
+    getFocusState().previewAmbience('brown');
     await advanceTime(elapsedMs);
 
     expect(services.ambiencePlayer.getPlayingSound()).toBe(expectedSound);
   });
 
   it('stops when a session without ambience starts', async () => {
-    const { services, getFocus } = await launchFocusStore();
-    getFocus().previewAmbience('brown');
+    const { services, getFocusState } = await launchStores();
+    getFocusState().previewAmbience('brown');
 
-    getFocus().startFocus({ ...FOCUS_PLAN, ambience: 'none' });
+    getFocusState().startFocus({ ...FOCUS_PLAN, ambience: 'none' });
 
     expect(services.ambiencePlayer.getPlayingSound()).toBeNull();
   });

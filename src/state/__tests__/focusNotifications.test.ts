@@ -1,19 +1,16 @@
-import { NOW } from '@test/builders';
-import { advanceTime } from '@test/clock';
-import { launchFocusStore, launchRunningFocusStore, shiftMinutes } from '@test/focus';
+import { advanceTime, shiftMinutes } from '@test/clock';
 import { createFakeServices } from '@test/services.fake';
-
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
+import { launchStores, launchRunningFocus } from '@test/stores';
 
 describe('the alert', () => {
   it('needs no permission before the first session', async () => {
-    const { services } = await launchFocusStore();
+    const { services } = await launchStores();
 
     expect(services.notifier.permission).toBe('undetermined');
   });
 
   it('is scheduled for the end time', async () => {
-    const { services } = await launchRunningFocusStore();
+    const { services } = await launchRunningFocus();
 
     expect(services.notifier.scheduled.get('focusEnd')).toEqual({
       time: new Date(2027, 0, 9, 10, 6),
@@ -23,19 +20,19 @@ describe('the alert', () => {
   });
 
   it('is cancelled by a pause', async () => {
-    const { services, getFocus } = await launchRunningFocusStore();
+    const { services, getFocusState } = await launchRunningFocus();
 
-    await getFocus().pauseFocus();
+    await getFocusState().pauseFocus();
 
     expect(services.notifier.scheduled.has('focusEnd')).toBe(false);
   });
 
   it('moves by 2 minutes after a 2-minute pause', async () => {
-    const { services, getFocus } = await launchRunningFocusStore();
+    const { services, getFocusState } = await launchRunningFocus();
 
-    await getFocus().pauseFocus();
+    await getFocusState().pauseFocus();
     shiftMinutes(2);
-    await getFocus().resumeFocus();
+    await getFocusState().resumeFocus();
 
     expect(services.notifier.scheduled.get('focusEnd').time).toEqual(new Date(2027, 0, 9, 10, 8));
   });
@@ -43,22 +40,22 @@ describe('the alert', () => {
   it('is scheduled once a refused permission is granted in the system settings', async () => {
     const services = createFakeServices();
     services.notifier.promptResult = 'denied';
-    const { getFocus } = await launchRunningFocusStore(services);
+    const { getFocusState } = await launchRunningFocus(services);
 
     services.notifier.permission = 'granted';
-    await getFocus().syncFocus();
+    await getFocusState().syncFocus();
 
     expect(services.notifier.scheduled.has('focusEnd')).toBe(true);
-    expect(getFocus().alertFailure).toBeNull();
+    expect(getFocusState().alertFailure).toBeNull();
   });
 });
 
 describe('the lock-screen countdown', () => {
   it('stops during a pause', async () => {
-    const { services, getFocus } = await launchRunningFocusStore();
+    const { services, getFocusState } = await launchRunningFocus();
     shiftMinutes(3);
 
-    await getFocus().pauseFocus();
+    await getFocusState().pauseFocus();
     shiftMinutes(5);
 
     expect(services.liveCountdown.getDisplay()).toMatchObject({
@@ -68,11 +65,11 @@ describe('the lock-screen countdown', () => {
   });
 
   it('continues after a resume', async () => {
-    const { services, getFocus } = await launchRunningFocusStore();
-    await getFocus().pauseFocus();
+    const { services, getFocusState } = await launchRunningFocus();
+    await getFocusState().pauseFocus();
     shiftMinutes(5);
 
-    await getFocus().resumeFocus();
+    await getFocusState().resumeFocus();
     shiftMinutes(1);
 
     expect(services.liveCountdown.getDisplay()).toMatchObject({
@@ -85,7 +82,7 @@ describe('the lock-screen countdown', () => {
     const services = createFakeServices();
     services.notifier.requestPermission = () => new Promise(() => undefined);
 
-    await launchRunningFocusStore(services);
+    await launchRunningFocus(services);
 
     expect(services.liveCountdown.getDisplay()).toMatchObject({ remainingSec: 1500 });
   });
@@ -97,9 +94,9 @@ describe('the lock-screen countdown', () => {
       await new Promise((resolve) => setTimeout(resolve, 500));
       await show(taskName, countdown);
     };
-    const { getFocus } = await launchRunningFocusStore(services);
+    const { getFocusState } = await launchRunningFocus(services);
 
-    void getFocus().endFocus();
+    void getFocusState().endFocus();
     await advanceTime(500);
 
     expect(services.liveCountdown.updates.map(({ type }) => type)).toEqual(['show', 'cancel']);

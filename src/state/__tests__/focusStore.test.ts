@@ -1,9 +1,7 @@
 import { ACTIVE_FOCUS_KEY, SESSIONS_KEY_PREFIX } from '@/data/storageKeys';
-import { NOW } from '@test/builders';
-import { advanceTime } from '@test/clock';
-import { FOCUS_PLAN, launchFocusStore, launchRunningFocusStore, shiftMinutes } from '@test/focus';
-
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
+import { FOCUS_PLAN } from '@test/builders';
+import { advanceTime, shiftMinutes } from '@test/clock';
+import { launchStores, launchRunningFocus, relaunchStores } from '@test/stores';
 
 function expectNoNotification({ notifier, liveCountdown }) {
   expect(notifier.scheduled.size).toBe(0);
@@ -11,31 +9,31 @@ function expectNoNotification({ notifier, liveCountdown }) {
 }
 
 it.each([45, 90])('refuses %d minutes without Pro', async (plannedMin) => {
-  const { getFocus } = await launchFocusStore();
+  const { getFocusState } = await launchStores();
 
-  expect(getFocus().startFocus({ ...FOCUS_PLAN, plannedMin })).toBe('proRequired');
-  expect(getFocus().activeFocus).toBeNull();
+  expect(getFocusState().startFocus({ ...FOCUS_PLAN, plannedMin })).toBe('proRequired');
+  expect(getFocusState().activeFocus).toBeNull();
 });
 
 it('keeps paused time out of the focus time', async () => {
-  const { getFocus, getSessions } = await launchRunningFocusStore();
+  const { getFocusState, getSessions } = await launchRunningFocus();
 
   shiftMinutes(3);
-  await getFocus().pauseFocus();
+  await getFocusState().pauseFocus();
   shiftMinutes(5);
-  await getFocus().resumeFocus();
+  await getFocusState().resumeFocus();
   shiftMinutes(1);
-  await getFocus().endFocus();
+  await getFocusState().endFocus();
 
   expect(getSessions()).toMatchObject([{ result: { actualSec: 240, pausedSec: 300 } }]);
 });
 
 it('saves one session after two starts', async () => {
-  const { services, getFocus, getSessions } = await launchFocusStore();
+  const { services, getFocusState, getSessions } = await launchStores();
 
-  getFocus().startFocus(FOCUS_PLAN);
-  getFocus().startFocus(FOCUS_PLAN);
-  await getFocus().endFocus();
+  getFocusState().startFocus(FOCUS_PLAN);
+  getFocusState().startFocus(FOCUS_PLAN);
+  await getFocusState().endFocus();
   await advanceTime(0);
 
   expect(getSessions()).toMatchObject([{ id: 'generated-1' }]);
@@ -43,47 +41,47 @@ it('saves one session after two starts', async () => {
 });
 
 it('saves one completed session when End coincides with 00:00', async () => {
-  const { services, getFocus, getSessions } = await launchRunningFocusStore();
+  const { services, getFocusState, getSessions } = await launchRunningFocus();
   shiftMinutes(25);
 
-  await Promise.all([getFocus().endFocus(), getFocus().syncFocus()]);
+  await Promise.all([getFocusState().endFocus(), getFocusState().syncFocus()]);
 
   expect(getSessions()).toMatchObject([{ status: 'completed', result: { actualSec: 1500 } }]);
   expectNoNotification(services);
 });
 
 it('completes the session when Pause arrives after 00:00', async () => {
-  const { getFocus, getSessions } = await launchRunningFocusStore();
+  const { getFocusState, getSessions } = await launchRunningFocus();
   shiftMinutes(25);
 
-  await getFocus().pauseFocus();
+  await getFocusState().pauseFocus();
 
   expect(getSessions()).toMatchObject([{ status: 'completed' }]);
 });
 
 it('removes the active record after it writes the session', async () => {
-  const { services, getFocus } = await launchRunningFocusStore();
+  const { services, getFocusState } = await launchRunningFocus();
   services.storage.writtenKeys.length = 0;
 
-  await getFocus().endFocus();
+  await getFocusState().endFocus();
 
   expect(services.storage.writtenKeys).toEqual(['fovea:sessions:2027-01', 'fovea:activeFocus']);
 });
 
 it('keeps the record of a session that starts while the previous one is being saved', async () => {
-  const { services, getFocus } = await launchRunningFocusStore();
+  const { services, getFocusState } = await launchRunningFocus();
 
-  void getFocus().endFocus();
-  getFocus().startFocus({ ...FOCUS_PLAN, taskName: 'Second' });
+  void getFocusState().endFocus();
+  getFocusState().startFocus({ ...FOCUS_PLAN, taskName: 'Second' });
   await advanceTime(0);
 
   expect(JSON.parse(services.storage.values.get(ACTIVE_FOCUS_KEY)).taskName).toBe('Second');
 });
 
 it('leaves no trace of a discarded session', async () => {
-  const { services, getFocus, getSessions } = await launchRunningFocusStore();
+  const { services, getFocusState, getSessions } = await launchRunningFocus();
 
-  await getFocus().discardFocus();
+  await getFocusState().discardFocus();
 
   expect(getSessions()).toEqual([]);
   expect(services.storage.values.has(ACTIVE_FOCUS_KEY)).toBe(false);
@@ -93,50 +91,50 @@ it('leaves no trace of a discarded session', async () => {
 
 describe('after a kill', () => {
   it('saves the session once across two launches', async () => {
-    const { services } = await launchRunningFocusStore();
+    const { services } = await launchRunningFocus();
     shiftMinutes(7);
-    await launchFocusStore(services);
+    await relaunchStores(services);
     shiftMinutes(7);
 
-    const { getSessions } = await launchFocusStore(services);
+    const { getSessions } = await relaunchStores(services);
 
     expect(getSessions()).toMatchObject([{ status: 'ended_early', result: { actualSec: 420 } }]);
     expectNoNotification(services);
   });
 
   it('credits no time that passed while paused', async () => {
-    const { services, getFocus } = await launchRunningFocusStore();
+    const { services, getFocusState } = await launchRunningFocus();
     shiftMinutes(3);
-    await getFocus().pauseFocus();
+    await getFocusState().pauseFocus();
     shiftMinutes(60);
 
-    const { getSessions } = await launchFocusStore(services);
+    const { getSessions } = await relaunchStores(services);
 
     expect(getSessions()).toMatchObject([{ result: { actualSec: 180 } }]);
   });
 
   it('only removes the record of a session that was already saved', async () => {
-    const { services, getFocus } = await launchRunningFocusStore();
+    const { services, getFocusState } = await launchRunningFocus();
     const activeRecord = services.storage.values.get(ACTIVE_FOCUS_KEY);
     shiftMinutes(25);
-    await getFocus().syncFocus();
+    await getFocusState().syncFocus();
     services.storage.values.set(ACTIVE_FOCUS_KEY, activeRecord);
 
-    const { getSessions } = await launchFocusStore(services);
+    const { getSessions } = await relaunchStores(services);
 
     expect(getSessions()).toMatchObject([{ status: 'completed' }]);
     expect(services.storage.values.has(ACTIVE_FOCUS_KEY)).toBe(false);
   });
 
   it('recovers the focus time of an ended session whose write had failed', async () => {
-    const { services, getFocus } = await launchRunningFocusStore();
+    const { services, getFocusState } = await launchRunningFocus();
     services.storage.shouldFailWrite = (key) => key.startsWith(SESSIONS_KEY_PREFIX);
     shiftMinutes(4);
-    await getFocus().endFocus();
+    await getFocusState().endFocus();
     services.storage.shouldFailWrite = () => false;
     shiftMinutes(60);
 
-    const { getSessions } = await launchFocusStore(services);
+    const { getSessions } = await relaunchStores(services);
 
     expect(getSessions()).toMatchObject([{ result: { actualSec: 240 } }]);
   });

@@ -1,6 +1,7 @@
 import { buildAssessmentSession, buildInvalidAssessmentSession } from '@test/builders';
+import { flushPendingWork } from '@test/clock';
 import { createFakeServices } from '@test/services.fake';
-import { flushPendingWork, launchStores } from '@test/userData';
+import { launchStores } from '@test/stores';
 
 let services;
 let notifier;

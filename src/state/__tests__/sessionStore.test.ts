@@ -1,18 +1,17 @@
 import { buildDailySession, buildFocusSession } from '@test/builders';
-import { createFakeServices } from '@test/services.fake';
-
-import { loadStores } from '../lifecycle';
-import { createStores } from '../stores';
+import { launchStores } from '@test/stores';
 
 it.each([
-  ['completed', buildFocusSession, 1],
-  ['ended_early', buildFocusSession, 1],
-  ['abandoned', buildDailySession, 0],
-])('counts the finished sessions after a save with status %s', async (status, build, expected) => {
-  const stores = createStores(createFakeServices());
-  await loadStores(stores);
+  ['completed', 1, buildFocusSession],
+  ['ended_early', 1, buildFocusSession],
+  ['abandoned', 0, buildDailySession],
+])(
+  'after a save with status %s has a savedResultCount of %i',
+  async (status, expected, buildSession) => {
+    const { getSessionState } = await launchStores();
 
-  await stores.sessionStore.getState().saveSession(build({ status }));
+    await getSessionState().saveSession(buildSession({ status }));
 
-  expect(stores.sessionStore.getState().savedResultCount).toBe(expected);
-});
+    expect(getSessionState().savedResultCount).toBe(expected);
+  },
+);

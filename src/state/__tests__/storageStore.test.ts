@@ -1,5 +1,6 @@
 import { buildDrillSession, buildTrials } from '@test/builders';
-import { getSessionIds, launchStores, relaunchStores } from '@test/userData';
+import { getSessionsAfterRelaunch, launchStores } from '@test/stores';
+import { getSessionIds } from '@test/userData';
 
 const session = buildDrillSession({ id: 'run' });
 
@@ -11,15 +12,11 @@ async function launchWithFailedSave() {
   return app;
 }
 
-async function loadStoredSessions({ services }) {
-  return (await relaunchStores(services)).getSessionState().sessions;
-}
-
 describe('a failed write', () => {
   it('keeps its session in memory', async () => {
     const app = await launchWithFailedSave();
 
-    expect(getSessionIds(app.getSessionState().sessions)).toEqual(['run']);
+    expect(getSessionIds(app.getSessions())).toEqual(['run']);
   });
 
   it('keeps its trials in memory', async () => {
@@ -60,7 +57,7 @@ describe('a failed write', () => {
 
     await app.getStorageState().retryWrites();
 
-    expect(await loadStoredSessions(app)).toMatchObject([{ status: 'ended_early' }]);
+    expect(await getSessionsAfterRelaunch(app.services)).toMatchObject([{ status: 'ended_early' }]);
   });
 
   it('is not retried once discarded', async () => {
@@ -69,6 +66,6 @@ describe('a failed write', () => {
 
     await app.getStorageState().retryWrites();
 
-    expect(await loadStoredSessions(app)).toEqual([]);
+    expect(await getSessionsAfterRelaunch(app.services)).toEqual([]);
   });
 });

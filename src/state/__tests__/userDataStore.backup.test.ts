@@ -11,13 +11,8 @@ import {
   buildTrials,
   NOW,
 } from '@test/builders';
-import {
-  buildBackup,
-  buildBackupText,
-  getSessionIds,
-  launchStores,
-  relaunchStores,
-} from '@test/userData';
+import { launchStores, relaunchStores } from '@test/stores';
+import { buildBackup, buildBackupText, getSessionIds } from '@test/userData';
 
 const PRO_ENTITLEMENT = {
   pro: true,
@@ -26,7 +21,6 @@ const PRO_ENTITLEMENT = {
   lastCheckedAt: '2027-01-09T00:00:00Z',
 };
 
-const getSessions = (app) => app.getSessionState().sessions;
 const mergeBackup = (app, overrides) => app.getUserDataState().mergeBackup(buildBackup(overrides));
 
 describe('shareBackup', () => {
@@ -72,7 +66,7 @@ describe('mergeBackup', () => {
 
     await mergeBackup(app, { sessions });
 
-    expect(getSessionIds(getSessions(app))).toEqual(['a', 'b', 'c']);
+    expect(getSessionIds(app.getSessions())).toEqual(['a', 'b', 'c']);
   });
 
   it('never replaces an existing session', async () => {
@@ -80,7 +74,7 @@ describe('mergeBackup', () => {
 
     await mergeBackup(app, { sessions: [buildAssessmentSession({ id: 'a', index: 99 })] });
 
-    expect(getSessions(app)).toMatchObject([{ result: { index: 50 } }]);
+    expect(app.getSessions()).toMatchObject([{ result: { index: 50 } }]);
   });
 
   it('adds nothing the second time', async () => {
@@ -100,7 +94,7 @@ describe('mergeBackup', () => {
 
     await mergeBackup(app, { sessions: [buildAssessmentSession({ daysAgo: 8, index: 20 })] });
 
-    expect(getSessions(app).at(-1).result.deltaVsPrev).toBe(3);
+    expect(app.getSessions().at(-1).result.deltaVsPrev).toBe(3);
   });
 
   it('makes the earlier of two daily runs the run of their date', async () => {
@@ -110,7 +104,7 @@ describe('mergeBackup', () => {
 
     await mergeBackup(app, { sessions: [earlierRun] });
 
-    expect(findDailySession(getSessions(app), '2027-01-08').id).toBe('earlier');
+    expect(findDailySession(app.getSessions(), '2027-01-08').id).toBe('earlier');
   });
 
   it('schedules the reminders of the backup on a phone that was never asked', async () => {
@@ -151,9 +145,9 @@ describe('mergeBackup', () => {
 
 describe('back up, delete all, restore and relaunch', () => {
   it.each([
-    ['sessions', getSessions],
-    ['drill level', (app) => deriveDrillProgress(getDrillRuns(getSessions(app)), 'signal')],
-    ['companion', (app) => deriveCompanion(getSessions(app))],
+    ['sessions', (app) => app.getSessions()],
+    ['drill level', (app) => deriveDrillProgress(getDrillRuns(app.getSessions()), 'signal')],
+    ['companion', (app) => deriveCompanion(app.getSessions())],
     ['settings', (app) => app.getSettingsState().settings],
     ['CSV', (app) => app.exportFile('shareCsv')],
     ['backup', (app) => app.exportBackup()],

@@ -1,6 +1,7 @@
-import { buildAssessmentSession, buildDrillSession, buildTrials } from '@test/builders';
+import { buildAssessmentSession, buildDrillSession, buildTrials, FOCUS_PLAN } from '@test/builders';
 import { createFakeServices } from '@test/services.fake';
-import { getUserKeys, launchStores, relaunchStores } from '@test/userData';
+import { getSessionsAfterRelaunch, launchStores } from '@test/stores';
+import { getUserKeys } from '@test/userData';
 
 let services;
 let app;
@@ -59,7 +60,7 @@ it('removes a session whose write is in progress', async () => {
 
   await Promise.all([save, deleteAllData()]);
 
-  expect((await relaunchStores(services)).getSessionState().sessions).toEqual([]);
+  expect(await getSessionsAfterRelaunch(services)).toEqual([]);
 });
 
 it('cancels a write that awaits a retry', async () => {
@@ -75,8 +76,7 @@ it('cancels a write that awaits a retry', async () => {
 
 describe('during a focus session', () => {
   beforeEach(async () => {
-    const plan = { taskName: 'Read', plannedMin: 25, ambience: 'rain' };
-    app.stores.focusStore.getState().startFocus(plan);
+    app.getFocusState().startFocus(FOCUS_PLAN);
     await jest.advanceTimersByTimeAsync(120_000);
   });
 
@@ -101,6 +101,6 @@ describe('during a focus session', () => {
   it('leaves no session for the next launch to recover', async () => {
     await deleteAllData();
 
-    expect((await relaunchStores(services)).getSessionState().sessions).toEqual([]);
+    expect(await getSessionsAfterRelaunch(services)).toEqual([]);
   });
 });

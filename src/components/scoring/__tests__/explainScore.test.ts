@@ -4,14 +4,14 @@ import fc from 'fast-check';
 
 import { scoreCategories } from '@/domain/assessment/scoring';
 import { CATEGORIES } from '@/domain/category';
-import { assessmentTrialsArbitrary } from '@test/trialArbitraries';
 import {
   buildAssessmentTrials,
   buildInterferenceTrials,
   buildSignalHits,
   buildSignalWatchTrials,
   buildTrackingTrials,
-} from '@test/trialBuilders';
+} from '@test/builders';
+import { assessmentTrialsArbitrary } from '@test/trialArbitraries';
 
 import { explainIndex, explainScore } from '../explainScore';
 

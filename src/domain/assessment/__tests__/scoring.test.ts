@@ -1,15 +1,16 @@
 import fc from 'fast-check';
 
 import { repeatItem } from '@/core/array';
-import { buildTrial, buildTrials } from '@test/builders';
-import { anyTrialsArbitrary } from '@test/trialArbitraries';
 import {
   buildInterferenceTrials,
   buildSignalHits,
   buildSignalWatchThird,
   buildSignalWatchTrials,
   buildTrackingTrials,
-} from '@test/trialBuilders';
+  buildTrial,
+  buildTrials,
+} from '@test/builders';
+import { anyTrialsArbitrary } from '@test/trialArbitraries';
 
 import { computeIndex, findHighestCategory, findLowestCategory, scoreCategories } from '../scoring';
 

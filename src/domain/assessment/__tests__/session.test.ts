@@ -2,9 +2,13 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 
 import { sessionSchema, startSession } from '@/domain/session';
-import { buildAssessmentSession, buildInvalidAssessmentSession, NOW } from '@test/builders';
+import {
+  buildAssessmentSession,
+  buildAssessmentTrials,
+  buildInvalidAssessmentSession,
+  NOW,
+} from '@test/builders';
 import { anyTrialsArbitrary } from '@test/trialArbitraries';
-import { buildAssessmentTrials } from '@test/trialBuilders';
 
 import { createAssessmentSession } from '../session';
 

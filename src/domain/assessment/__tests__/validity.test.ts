@@ -1,6 +1,5 @@
 import { repeatItem } from '@/core/array';
-import { buildTrials } from '@test/builders';
-import { buildTrackingTrials } from '@test/trialBuilders';
+import { buildTrackingTrials, buildTrials } from '@test/builders';
 
 import { findInvalidReasons } from '../validity';
 

@@ -1,8 +1,13 @@
 import { countWhere } from '@/core/array';
 import { getLevelParameters } from '@/domain/practice/levels';
-import { insertPause } from '@test/pausedRecording';
 import { forEachSeed } from '@test/property';
-import { buildRecording, buildRepeatedTouches, buildTouch, getMeanAccuracy } from '@test/recording';
+import {
+  buildRecording,
+  buildRepeatedTouches,
+  buildTouch,
+  measureMeanAccuracy,
+  insertPause,
+} from '@test/recording';
 
 import { createBaitSchedule, getShapeOffset, gradeBait } from '../bait';
 import { toTaskOutcome } from '../matching';
@@ -110,7 +115,7 @@ describe('gradeBait', () => {
 describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
   const { shapeCount } = getLevelParameters('bait', level);
   const measureAccuracy = (getTouches) =>
-    getMeanAccuracy((seed) => {
+    measureMeanAccuracy((seed) => {
       const trials = createSchedule(seed, level);
       return getEvents(trials, buildRecording(trials, getTouches(trials)));
     });

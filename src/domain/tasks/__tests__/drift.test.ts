@@ -1,8 +1,14 @@
 import { countWhere } from '@/core/array';
 import { getLevelParameters } from '@/domain/practice/levels';
-import { insertPause } from '@test/pausedRecording';
 import { forEachSeed } from '@test/property';
-import { buildRecording, buildRepeatedTouches, buildTouch, getMeanAccuracy } from '@test/recording';
+import {
+  buildRecording,
+  buildRepeatedTouches,
+  buildTouch,
+  buildTouches,
+  insertPause,
+  measureMeanAccuracy,
+} from '@test/recording';
 
 import { createDriftSchedule, getDriftOffsetPt, gradeDrift } from '../drift';
 import { toTaskOutcome } from '../matching';
@@ -84,11 +90,7 @@ describe('getDriftOffsetPt', () => {
 describe('gradeDrift', () => {
   const decoy = { stimulusType: 'decoy', onsetMs: 0, windowMs: 2300 };
   const target = { stimulusType: 'target', onsetMs: 2300, windowMs: 1700 };
-  const recordTaps = (trials, timestamps) =>
-    buildRecording(
-      trials,
-      timestamps.map((timestamp) => buildTouch(timestamp)),
-    );
+  const recordTaps = (trials, timestamps) => buildRecording(trials, buildTouches(timestamps));
 
   it.each([
     ['a hit', target, [2900], 600, true],
@@ -123,7 +125,7 @@ describe('gradeDrift', () => {
 
 describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
   const measureAccuracy = (getTouches) =>
-    getMeanAccuracy((seed) => {
+    measureMeanAccuracy((seed) => {
       const trials = createSchedule(seed, level);
       return getEvents(trials, buildRecording(trials, getTouches(trials)));
     });

@@ -1,8 +1,13 @@
 import { countWhere } from '@/core/array';
 import { getLevelParameters } from '@/domain/practice/levels';
-import { insertPause } from '@test/pausedRecording';
 import { forEachSeed } from '@test/property';
-import { buildRecording, buildRepeatedTouches, buildTouch, getMeanAccuracy } from '@test/recording';
+import {
+  buildRecording,
+  buildRepeatedTouches,
+  buildTouch,
+  measureMeanAccuracy,
+  insertPause,
+} from '@test/recording';
 
 import { createFeedSchedule, getFeedViewport, gradeFeed } from '../feed';
 import { toTaskOutcome } from '../matching';
@@ -141,7 +146,7 @@ describe('gradeFeed', () => {
 describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
   const { intervalMs } = getLevelParameters('feed', level);
   const measureAccuracy = (getTouches) =>
-    getMeanAccuracy((seed) => {
+    measureMeanAccuracy((seed) => {
       const trials = createSchedule(seed, level);
       const recording = buildRecording(trials, getTouches(trials));
       return toTaskOutcome('feed', gradeFeed(trials, recording, intervalMs, VIEWPORT)).trials;

@@ -1,4 +1,9 @@
-import { buildRecording, buildRepeatedTouches, buildTouch, getMeanAccuracy } from '@test/recording';
+import {
+  buildRecording,
+  buildRepeatedTouches,
+  buildTouch,
+  measureMeanAccuracy,
+} from '@test/recording';
 
 import {
   getInterferenceDrillParameters,
@@ -59,7 +64,8 @@ const DRILLS = [
 
 describe.each(DRILLS)('$drillId', ({ playDrill, respondAccurately, tapEverything }) => {
   describe.each([1, 5, 10])('at level %d', (level) => {
-    const getAccuracy = (strategy) => getMeanAccuracy((seed) => playDrill(seed, level, strategy));
+    const getAccuracy = (strategy) =>
+      measureMeanAccuracy((seed) => playDrill(seed, level, strategy));
 
     it('scores accurate play at least 85%', () => {
       expect(getAccuracy(respondAccurately)).toBeGreaterThanOrEqual(0.85);

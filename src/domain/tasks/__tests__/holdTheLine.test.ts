@@ -1,8 +1,14 @@
 import { countWhere } from '@/core/array';
 import { getLevelParameters } from '@/domain/practice/levels';
-import { insertPause, shiftAfterPause } from '@test/pausedRecording';
 import { forEachSeed } from '@test/property';
-import { buildRecording, buildRepeatedTouches, buildTouch, getMeanAccuracy } from '@test/recording';
+import {
+  buildRecording,
+  buildRepeatedTouches,
+  buildTouches,
+  insertPause,
+  measureMeanAccuracy,
+  shiftAfterPause,
+} from '@test/recording';
 
 import { createHoldTheLineSchedule, gradeHoldTheLine } from '../holdTheLine';
 import { toTaskOutcome } from '../matching';
@@ -14,7 +20,6 @@ const isTarget = (trial) => trial.stimulusType === 'target';
 
 /** Grades `trials` for presses, releases and an optional pause that are given in schedule time. */
 function getEvents(trials, { pressesMs = [], releasesMs = [], pausedAtMs = Infinity }) {
-  const buildTouches = (timestamps) => timestamps.map((timestamp) => buildTouch(timestamp));
   const recording = buildRecording(trials, buildTouches(releasesMs));
   const gradedTrials = gradeHoldTheLine(
     trials,
@@ -102,7 +107,7 @@ describe('gradeHoldTheLine', () => {
 
 describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
   const measureAccuracy = (getPlay) =>
-    getMeanAccuracy((seed) => {
+    measureMeanAccuracy((seed) => {
       const trials = createSchedule(seed, level);
       return getEvents(trials, getPlay(trials));
     });

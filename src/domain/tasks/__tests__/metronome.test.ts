@@ -4,9 +4,15 @@ import { countWhere, createRange } from '@/core/array';
 import { createRandom } from '@/core/random';
 import { getLevelParameters } from '@/domain/practice/levels';
 import { trialEventSchema } from '@/domain/trial';
-import { insertPause } from '@test/pausedRecording';
 import { forEachSeed } from '@test/property';
-import { buildRecording, buildRepeatedTouches, buildTouch, getMeanAccuracy } from '@test/recording';
+import {
+  buildRecording,
+  buildRepeatedTouches,
+  buildTouch,
+  buildTouches,
+  insertPause,
+  measureMeanAccuracy,
+} from '@test/recording';
 
 import { createMetronomeSchedule, findClosedInterval, gradeMetronome } from '../metronome';
 
@@ -18,10 +24,7 @@ const TOLERANCE_MS = 60;
 
 function recordTaps(timestamps) {
   const sortedTimestamps = timestamps.toSorted((first, second) => first - second);
-  return buildRecording(
-    BEATS,
-    sortedTimestamps.map((timestamp) => buildTouch(timestamp)),
-  );
+  return buildRecording(BEATS, buildTouches(sortedTimestamps));
 }
 
 const getEvents = (recording) => gradeMetronome(BEATS, recording, TOLERANCE_MS);
@@ -142,7 +145,7 @@ describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
   const beats = createSchedule(level);
   const { toleranceMs } = getLevelParameters('metronome', level);
   const measureAccuracy = (getTouches) =>
-    getMeanAccuracy((seed) =>
+    measureMeanAccuracy((seed) =>
       gradeMetronome(beats, buildRecording(beats, getTouches(createRandom(seed))), toleranceMs),
     );
 

@@ -1,6 +1,6 @@
 import { getLevelParameters } from '@/domain/practice/levels';
 import { forEachSeed } from '@test/property';
-import { getMeanAccuracy } from '@test/recording';
+import { measureMeanAccuracy } from '@test/recording';
 
 import {
   addTileTap,
@@ -122,7 +122,7 @@ describe('startNextRound at a pause', () => {
 describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
   /** Calls `chooseTile` every 400 ms. It returns undefined to withhold the tap. */
   const measureAccuracy = (chooseTile) =>
-    getMeanAccuracy((seed) => {
+    measureMeanAccuracy((seed) => {
       let recording = startAtLevel(seed, level);
       for (let elapsedMs = 0; elapsedMs < 60_000; elapsedMs += 400) {
         recording = advanceSequence(recording, { elapsedMs, activeMs: elapsedMs });

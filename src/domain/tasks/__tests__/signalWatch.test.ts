@@ -1,6 +1,6 @@
 import { countWhere } from '@/core/array';
 import { forEachSeed } from '@test/property';
-import { buildRecording, buildTouch } from '@test/recording';
+import { buildRecording, buildTouch, buildTouches } from '@test/recording';
 
 import { ASSESSMENT_PARAMETERS } from '../../assessment/parameters';
 import { toTaskOutcome } from '../matching';
@@ -60,13 +60,7 @@ describe('gradeSignalWatch', () => {
   const gradeRecording = (trials, recording) =>
     toTaskOutcome('signal', gradeSignalWatch(trials, recording)).trials;
   const gradeTouches = (trials, timestamps) =>
-    gradeRecording(
-      trials,
-      buildRecording(
-        trials,
-        timestamps.map((time) => buildTouch(time)),
-      ),
-    );
+    gradeRecording(trials, buildRecording(trials, buildTouches(timestamps)));
 
   it.each([
     ['signal', [1400], true],

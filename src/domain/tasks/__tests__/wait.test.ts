@@ -1,7 +1,13 @@
 import { getLevelParameters } from '@/domain/practice/levels';
-import { insertPause } from '@test/pausedRecording';
 import { forEachSeed } from '@test/property';
-import { buildRecording, buildRepeatedTouches, buildTouch, getMeanAccuracy } from '@test/recording';
+import {
+  buildRecording,
+  buildRepeatedTouches,
+  buildTouch,
+  buildTouches,
+  insertPause,
+  measureMeanAccuracy,
+} from '@test/recording';
 
 import { toTaskOutcome } from '../matching';
 import { discardFromTrial } from '../recording';
@@ -52,11 +58,7 @@ describe('gradeWait', () => {
     { stimulusType: 'wait', onsetMs: 500, windowMs: 2500 },
     { stimulusType: 'target', onsetMs: 3000, windowMs: 1000 },
   ];
-  const recordTaps = (timestamps) =>
-    buildRecording(
-      phases,
-      timestamps.map((timestamp) => buildTouch(timestamp)),
-    );
+  const recordTaps = (timestamps) => buildRecording(phases, buildTouches(timestamps));
 
   it('times a hit from the onset of the light', () => {
     expect(getEvents(phases, recordTaps([3320]))).toEqual([
@@ -81,9 +83,7 @@ describe('gradeWait', () => {
 
   it('does not count a slow tap as a false start in the next trial', () => {
     const schedule = createSchedule(1);
-    const touches = [getWindowEndMs(schedule[1]) + 300, schedule[3].onsetMs + 320].map(
-      (timestamp) => buildTouch(timestamp),
-    );
+    const touches = buildTouches([getWindowEndMs(schedule[1]) + 300, schedule[3].onsetMs + 320]);
     expect(getEvents(schedule, buildRecording(schedule, touches))[1].correct).toBe(true);
   });
 
@@ -107,7 +107,7 @@ describe('gradeWait', () => {
 
 describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
   const measureAccuracy = (getTouches) =>
-    getMeanAccuracy((seed) => {
+    measureMeanAccuracy((seed) => {
       const phases = createSchedule(seed, level);
       return getEvents(phases, buildRecording(phases, getTouches(phases)));
     });

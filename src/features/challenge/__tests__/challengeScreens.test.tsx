@@ -2,13 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, pressButton, readStoredData, restartApp } from '@test/app';
 import { buildAssessmentSession, buildDailySession } from '@test/builders';
-import { shiftWallClock } from '@test/clock';
+import { DAY_MS, shiftWallClock } from '@test/clock';
 import { suspendApp } from '@test/device';
 import { runFrames, waitForTaskStart } from '@test/participant/display';
 import { playSignalWatch, waitForClosedRing } from '@test/participant/signalWatch';
 import { tapSurface } from '@test/participant/touch';
-
-const DAY_MS = 86_400_000;
 
 async function startDaily(options = {}) {
   const app = await launchApp({ url: '/daily', ...options });

@@ -1,15 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { killApp, launchApp, openTab, pressButton, pressControl, renderApp } from '@test/app';
-import { advanceTime } from '@test/clock';
-import { shiftMinutes, submitFocusSetup } from '@test/focus';
+import { launchApp, openTab, pressButton, pressControl, restartApp } from '@test/app';
+import { advanceTime, shiftMinutes } from '@test/clock';
+import { launchCountdown } from '@test/focus';
 import { createFakeServices } from '@test/services.fake';
-
-async function launchCountdown(services = createFakeServices()) {
-  const app = await launchApp({ url: '/focus', services });
-  await submitFocusSetup(['Rain']);
-  return app;
-}
 
 it('holds the clock from Pause to Resume', async () => {
   await launchCountdown();
@@ -31,7 +25,7 @@ it.each([
 ])('keeps counting and reports "%s"', async (expectedText, serviceName, fault) => {
   const services = createFakeServices();
   Object.assign(services[serviceName], fault);
-  await launchCountdown(services);
+  await launchCountdown({ services });
 
   await advanceTime(3000);
 
@@ -91,9 +85,8 @@ describe('when minimised', () => {
 describe('after a kill', () => {
   async function relaunchAtSevenMinutes() {
     const { services } = await launchCountdown();
-    killApp();
-    jest.setSystemTime(new Date(2027, 0, 9, 9, 48));
-    return renderApp(services, '/countdown');
+    shiftMinutes(7);
+    return restartApp(services, '/countdown');
   }
 
   it('says how many minutes were saved', async () => {

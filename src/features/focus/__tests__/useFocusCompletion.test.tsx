@@ -1,38 +1,27 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 
 import { MINUTE_MS } from '@/core/dates';
 import { ServicesContext } from '@/state/ServicesContext';
-import { launchApp, openTab, pressButton, readStoredData } from '@test/app';
+import { openTab, pressButton, readStoredData } from '@test/app';
 import { buildFocusSession, NOW } from '@test/builders';
-import { advanceTime, installFrameClock } from '@test/clock';
-import { setAppState, suspendApp } from '@test/device';
-import { shiftMinutes, submitFocusSetup } from '@test/focus';
+import { advanceTime, installFrameClock, shiftMinutes } from '@test/clock';
+import { pressNotification, setAppState, suspendApp } from '@test/device';
+import { launchCountdown, submitFocusSetup } from '@test/focus';
+import { openLink } from '@test/navigation';
 import { seedStorage } from '@test/seedStorage';
 import { createFakeServices } from '@test/services.fake';
-
-async function launchCountdown(options = {}) {
-  const app = await launchApp({ url: '/focus', ...options });
-  await submitFocusSetup(['25 min', 'Rain']);
-  return app;
-}
 
 async function advanceToEndTime() {
   shiftMinutes(25);
   await advanceTime(1000);
 }
 
-async function runAction(action) {
-  act(action);
-  await advanceTime(0);
-}
-
 async function openTimedTask() {
   await pressButton('Minimise');
   await openTab('History');
-  await runAction(() => router.push('/assessment'));
+  await openLink('/assessment');
   await pressButton('Begin test');
   await advanceTime(3000);
 }
@@ -84,7 +73,7 @@ it.each(['focusEnd', 'focusCountdown'])(
     const { services } = await launchCountdown();
     await suspendApp(30 * MINUTE_MS);
 
-    await runAction(() => services.notifier.pressNotification(id));
+    await pressNotification(services.notifier, id);
 
     expect(queryCompletionTitle()).toBeOnTheScreen();
   },

@@ -7,10 +7,8 @@ import {
   buildFocusSession,
   buildInvalidAssessmentSession,
 } from '@test/builders';
-import { advanceTime } from '@test/clock';
+import { advanceTime, DAY_MS } from '@test/clock';
 import { suspendApp } from '@test/device';
-
-const DAY_MS = 86_400_000;
 
 describe('without results', () => {
   it('shows the empty state', async () => {

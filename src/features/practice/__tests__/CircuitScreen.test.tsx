@@ -2,12 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, pressButton, readStoredData, restartApp } from '@test/app';
 import { buildAssessmentSession, buildDrillSession } from '@test/builders';
-import { advanceTime } from '@test/clock';
+import { advanceTime, DAY_MS } from '@test/clock';
 import { pressHardwareBack, suspendApp } from '@test/device';
 import { waitForTaskStart } from '@test/participant/display';
 import { readLatestSession } from '@test/participant/drill';
-
-const DAY_MS = 86_400_000;
 
 /** Opens a quick circuit of Signal Watch, then Drift. */
 function openCircuit(drillSessions = []) {

@@ -1,11 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
 import { Linking } from 'react-native';
 
 import { launchApp, pressButton, pressControl } from '@test/app';
 import { buildAssessmentSession } from '@test/builders';
-import { advanceTime } from '@test/clock';
-import { suspendApp } from '@test/device';
+import { pressNotification, suspendApp } from '@test/device';
 
 async function launchSettings(options = {}) {
   const { services, getPathname } = await launchApp({ url: '/settings', ...options });
@@ -151,8 +150,7 @@ it.each([
   const sessions = [buildAssessmentSession({ daysAgo: 7 })];
   const { notifier, getPathname } = await launchSettings({ sessions });
 
-  act(() => notifier.pressNotification(id));
-  await advanceTime(0);
+  await pressNotification(notifier, id);
 
   expect(getPathname()).toBe(expectedPath);
 });

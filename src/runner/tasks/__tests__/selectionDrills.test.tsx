@@ -2,60 +2,24 @@ import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { pressButton } from '@test/app';
 import { setReduceMotion } from '@test/device';
 import { getShapeTranslation, playBait, tapShape } from '@test/participant/bait';
 import {
+  getShownTestIds,
   getViews,
   isShown,
   runFrames,
-  waitForStimulus,
   waitForTaskStart,
+  waitForView,
 } from '@test/participant/display';
-import { readLatestSession, startDrill } from '@test/participant/drill';
+import { pauseAndResume, readLatestSession, startDrillTask } from '@test/participant/drill';
 import { playFeed, waitForPost } from '@test/participant/feed';
 import { playSequence, tapTile, watchTiles } from '@test/participant/sequence';
 import { tapSurface } from '@test/participant/touch';
 
-const waitForView = (testId) => waitForStimulus(getViews(testId));
-
-function getShownTestIds(testId) {
-  return getViews(testId)
-    .filter(isShown)
-    .map((view) => view.props.testID);
-}
-
-async function startTask(drillId) {
-  const app = await startDrill(drillId);
-  await waitForTaskStart();
-  return app;
-}
-
-/** Stops on the intro card that precedes the resume. */
-async function pauseAndResume() {
-  await pressButton('Pause');
-  await runFrames(1008);
-  await pressButton('Resume');
-}
-
-it.each([
-  { drillId: 'bait', playDrill: playBait, meanResponseMs: 650, trialCount: 36 },
-  { drillId: 'sequence', playDrill: playSequence, meanResponseMs: 400, trialCount: 56 },
-  { drillId: 'feed', playDrill: playFeed, meanResponseMs: 800, trialCount: 111 },
-])('stores an accuracy of 1 for accurate play of $drillId', async (drill) => {
-  const { drillId, playDrill, meanResponseMs, trialCount } = drill;
-  const app = await startDrill(drillId, 10);
-
-  await playDrill();
-
-  const { result, trials } = await readLatestSession(app);
-  expect(result).toMatchObject({ drillId, accuracy: 1, meanResponseMs, errorCount: 0 });
-  expect(trials).toHaveLength(trialCount);
-});
-
 describe('Bait', () => {
   it('replaces the shapes with a mark on the frame after a correct tap', async () => {
-    await startTask('bait');
+    await startDrillTask('bait');
 
     tapShape(await waitForView(/^shape-target/));
     await runFrames(16);
@@ -64,7 +28,7 @@ describe('Bait', () => {
   });
 
   it('marks a tapped distractor and reveals the target', async () => {
-    await startTask('bait');
+    await startDrillTask('bait');
     const distractor = await waitForView(/^shape-distractor/);
     const target = getViews(/^shape-target/).find(isShown);
 
@@ -77,7 +41,7 @@ describe('Bait', () => {
   });
 
   it('repeats an unanswered trial after a pause', async () => {
-    const app = await startTask('bait');
+    const app = await startDrillTask('bait');
     await waitForView(/^shape-target/);
 
     await pauseAndResume();
@@ -90,7 +54,7 @@ describe('Bait', () => {
 
 describe('Sequence', () => {
   it('ends the round at a wrong tile and reveals the expected one', async () => {
-    await startTask('sequence');
+    await startDrillTask('sequence');
     const [firstIndex] = await watchTiles();
 
     tapTile(firstIndex);
@@ -101,7 +65,7 @@ describe('Sequence', () => {
   });
 
   it('plays a light haptic for each tile and a success haptic for the last', async () => {
-    await startTask('sequence');
+    await startDrillTask('sequence');
     const impactSpy = jest.spyOn(Haptics, 'impactAsync').mockClear();
     const notificationSpy = jest.spyOn(Haptics, 'notificationAsync').mockClear();
 
@@ -113,7 +77,7 @@ describe('Sequence', () => {
   });
 
   it('ends the round after 5 s without a tap', async () => {
-    await startTask('sequence');
+    await startDrillTask('sequence');
     await watchTiles();
 
     await runFrames(5016);
@@ -122,7 +86,7 @@ describe('Sequence', () => {
   });
 
   it('restarts an unfinished round after a pause', async () => {
-    const app = await startTask('sequence');
+    const app = await startDrillTask('sequence');
     await watchTiles();
     await runFrames(4000);
 
@@ -134,7 +98,7 @@ describe('Sequence', () => {
   });
 
   it('lights a tile without scaling it under Reduce Motion', async () => {
-    await startTask('sequence');
+    await startDrillTask('sequence');
     await setReduceMotion(true);
 
     const cue = await waitForView(/^tile-cue/);
@@ -148,7 +112,7 @@ describe('The Feed', () => {
     ['bookmarked', 'mark-correct'],
     ['salient', 'mark-incorrect'],
   ])('gives a tapped %s post a %s on the next frame', async (variant, expectedTestId) => {
-    await startTask('feed');
+    await startDrillTask('feed');
     const post = await waitForPost(variant);
 
     tapSurface(post.getCenter());
@@ -159,7 +123,7 @@ describe('The Feed', () => {
   });
 
   it('dims the posts that were in the viewport at a pause', async () => {
-    await startTask('feed');
+    await startDrillTask('feed');
     await runFrames(3008);
 
     await pauseAndResume();
@@ -173,7 +137,7 @@ describe('The Feed', () => {
   });
 
   it('omits the six posts that were in the viewport at a pause', async () => {
-    const app = await startTask('feed');
+    const app = await startDrillTask('feed');
     await waitForPost('bookmarked');
 
     await pauseAndResume();

@@ -1,62 +1,15 @@
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { pressButton } from '@test/app';
 import { setReduceMotion } from '@test/device';
-import {
-  getViews,
-  isShown,
-  runFrames,
-  waitForStimulus,
-  waitForTaskStart,
-} from '@test/participant/display';
-import { playDrift } from '@test/participant/drift';
-import { readLatestSession, startDrill } from '@test/participant/drill';
+import { getShownTestIds, getViews, runFrames, waitForView } from '@test/participant/display';
+import { pauseAndResume, readLatestSession, startDrillTask } from '@test/participant/drill';
 import { PAD, playHoldTheLine } from '@test/participant/holdTheLine';
-import { playMetronome } from '@test/participant/metronome';
 import { CENTER, pressFinger, releaseFinger, tapSurface } from '@test/participant/touch';
 import { playWait } from '@test/participant/wait';
 
-const waitForView = (testId) => waitForStimulus(getViews(testId));
-
-function getShownTestIds(testId) {
-  return getViews(testId)
-    .filter(isShown)
-    .map((view) => view.props.testID);
-}
-
-async function startTask(drillId, level) {
-  const app = await startDrill(drillId, level);
-  await waitForTaskStart();
-  return app;
-}
-
-/** Stops on the intro card that precedes the resume. */
-async function pauseAndResume() {
-  await pressButton('Pause');
-  await runFrames(1000);
-  await pressButton('Resume');
-}
-
-it.each([
-  { drillId: 'holdTheLine', playDrill: playHoldTheLine, meanResponseMs: 380, trialCount: 20 },
-  { drillId: 'drift', playDrill: playDrift, meanResponseMs: 600, trialCount: 30 },
-  { drillId: 'wait', playDrill: playWait, meanResponseMs: 320, trialCount: 11 },
-  // On 16 ms frames the first two pulses are 752 ms apart.
-  { drillId: 'metronome', playDrill: playMetronome, meanResponseMs: 2, trialCount: 76 },
-])('stores an accuracy of 1 for accurate play of $drillId', async (drill) => {
-  const { drillId, playDrill, meanResponseMs, trialCount } = drill;
-  const app = await startDrill(drillId, 10);
-
-  await playDrill();
-
-  const { result, trials } = await readLatestSession(app);
-  expect(result).toMatchObject({ drillId, accuracy: 1, meanResponseMs, errorCount: 0 });
-  expect(trials).toHaveLength(trialCount);
-});
-
 describe('Hold the Line', () => {
   it('does not count a finger above the pad as holding', async () => {
-    await startTask('holdTheLine');
+    await startDrillTask('holdTheLine');
 
     pressFinger(CENTER);
 
@@ -64,7 +17,7 @@ describe('Hold the Line', () => {
   });
 
   it('resumes with a steady line and omits the bend that a pause interrupted', async () => {
-    const app = await startTask('holdTheLine');
+    const app = await startDrillTask('holdTheLine');
     pressFinger(PAD);
     await waitForView('line-bend');
     releaseFinger(PAD);
@@ -81,7 +34,7 @@ describe('Hold the Line', () => {
 describe('Drift', () => {
   it('moves the light 30 pt off its path under Reduce Motion too', async () => {
     const getRadius = (testId) => -getAnimatedStyle(getViews(testId)[0]).transform[0].translateY;
-    await startTask('drift');
+    await startDrillTask('drift');
     await setReduceMotion(true);
 
     await waitForView('light-drifting');
@@ -93,7 +46,7 @@ describe('Drift', () => {
 
 describe('Wait', () => {
   it('keeps a false start that a pause follows', async () => {
-    const app = await startTask('wait');
+    const app = await startDrillTask('wait');
     await runFrames(1000);
     tapSurface();
 
@@ -108,7 +61,7 @@ describe('Wait', () => {
   it.each(['wait-ring', 'wait-light'])(
     'repeats an unanswered trial that was paused while %s was shown',
     async (testId) => {
-      const app = await startTask('wait');
+      const app = await startDrillTask('wait');
       await waitForView(testId);
 
       await pauseAndResume();
@@ -122,7 +75,7 @@ describe('Wait', () => {
 
 describe('Metronome', () => {
   it('shows neither a pulse nor feedback during six dark beats', async () => {
-    await startTask('metronome', 10);
+    await startDrillTask('metronome', 10);
     await waitForView('metronome-pulse');
     await waitForView('metronome-pulse');
     const lastPulseMs = performance.now();
@@ -133,7 +86,7 @@ describe('Metronome', () => {
   });
 
   it('labels each interval on the next frame', async () => {
-    await startTask('metronome');
+    await startDrillTask('metronome');
     await waitForView('metronome-pulse');
     const shownTestIds = [];
 

@@ -3,19 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { launchApp, pressButton } from '@test/app';
 import { buildAssessmentSession, buildInvalidAssessmentSession, buildTrials } from '@test/builders';
 
-const openResult = (overrides, { history = [], ...options } = {}) =>
-  launchApp({
-    url: '/session/result',
-    sessions: [...history, buildAssessmentSession({ id: 'result', index: 72, ...overrides })],
-    ...options,
-  });
+function openSession(session, { history = [], ...options } = {}) {
+  const sessions = [...history, { ...session, id: 'result' }];
+  return launchApp({ url: '/session/result', sessions, ...options });
+}
 
-const openInvalidResult = (overrides, { history = [], ...options } = {}) =>
-  launchApp({
-    url: '/session/result',
-    sessions: [...history, buildInvalidAssessmentSession({ id: 'result', ...overrides })],
-    ...options,
-  });
+const openResult = (overrides, options) =>
+  openSession(buildAssessmentSession({ index: 72, ...overrides }), options);
+
+const openInvalidResult = (overrides, options) =>
+  openSession(buildInvalidAssessmentSession(overrides), options);
 
 describe('a valid result', () => {
   it('shows the index', async () => {

@@ -3,9 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { getTrialsKey } from '@/data/storageKeys';
 import { scoreCategories } from '@/domain/assessment/scoring';
 import { launchApp, pressButton } from '@test/app';
-import { buildAssessmentSession, buildDrillSession } from '@test/builders';
+import {
+  buildAssessmentSession,
+  buildAssessmentTrials,
+  buildDrillSession,
+  buildSignalWatchTrials,
+} from '@test/builders';
 import { createFakeServices } from '@test/services.fake';
-import { buildAssessmentTrials, buildSignalWatchTrials } from '@test/trialBuilders';
 
 const TRIALS_KEY = getTrialsKey('result');
 
