@@ -7,7 +7,7 @@ const SAMPLE_INTERVAL_MS = 100;
 /** Covers the delay and the duration of one reaction. */
 const SAMPLE_COUNT = 22;
 /** Above the idle pulse and below the peak of a reaction. */
-const MIN_SWELL_SCALE = 1.1;
+const MIN_REACTION_SCALE = 1.1;
 
 function getAnimatedStyles(testID: string) {
   return screen.getAllByTestId(testID, { includeHiddenElements: true }).map(getAnimatedStyle);
@@ -30,8 +30,8 @@ export function hasMovement(samples) {
   return samples.some(({ rotate, scale }) => rotate !== samples[0].rotate || scale !== 1);
 }
 
-export function hasSwell(samples) {
-  return samples.some(({ scale }) => scale > MIN_SWELL_SCALE);
+export function hasScaledUp(samples) {
+  return samples.some(({ scale }) => scale > MIN_REACTION_SCALE);
 }
 
 /** Returns whether the previous and the current artwork were ever both partly visible. */

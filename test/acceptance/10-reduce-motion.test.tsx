@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { launchApp, openTab, pressButton } from '@test/app';
 import { buildFocusSession } from '@test/builders';
 import { shiftMinutes } from '@test/clock';
-import { hasCrossfade, hasMovement, hasSwell, sampleCompanion } from '@test/companion';
+import { hasCrossfade, hasMovement, hasScaledUp, sampleCompanion } from '@test/companion';
 import { setReduceMotion } from '@test/device';
 import { submitFocusSetup } from '@test/focus';
 
@@ -44,17 +44,17 @@ describe('with Reduce Motion turned on while the app runs', () => {
 });
 
 describe('with Reduce Motion off', () => {
-  it('swells the companion after a session', async () => {
+  it('scales up the companion after a session', async () => {
     await launchApp();
 
     await finishFocusSession();
 
-    expect(hasSwell(await sampleCompanion())).toBe(true);
+    expect(hasScaledUp(await sampleCompanion())).toBe(true);
   });
 
-  it('does not swell the companion for a session of an earlier launch', async () => {
+  it('does not scale up the companion for a session of an earlier launch', async () => {
     await launchApp({ sessions: [buildFocusSession({ daysAgo: 1 })] });
 
-    expect(hasSwell(await sampleCompanion())).toBe(false);
+    expect(hasScaledUp(await sampleCompanion())).toBe(false);
   });
 });

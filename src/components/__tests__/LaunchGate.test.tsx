@@ -42,7 +42,7 @@ it.each(Object.keys(FAULTS))('writes nothing after %s', async (faultName) => {
   expect(storage.writtenKeys).toEqual([]);
 });
 
-it('opens the history when a retry succeeds', async () => {
+it('loads the stored session when a retry succeeds', async () => {
   const { storage } = await launchWithFault('a failed read');
   storage.clearFaults();
 
@@ -59,7 +59,7 @@ it('asks for a restart when a retry finds a key dropped', async () => {
   expect(screen.getByRole('heading')).toHaveTextContent('Close and reopen Fovea');
 });
 
-it('opens the history after that restart', async () => {
+it('loads the stored session after the restart that a dropped key requires', async () => {
   const services = await launchWithFault('a dropped key');
   await pressButton('Try again');
   services.storage.clearFaults();

@@ -53,7 +53,7 @@ describe('a corrupt value', () => {
     return launchApp({ url: '/settings', services });
   }
 
-  it('is reported at each launch until it is acknowledged', async () => {
+  it('is reported again at the next launch while it is unacknowledged', async () => {
     const { services } = await launchWithCorruptMonth();
 
     await restartApp(services, '/settings');

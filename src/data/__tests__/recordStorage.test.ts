@@ -78,7 +78,7 @@ describe('a corrupt value', () => {
     const { storage, records, getValues } = await readNumbers('[1,null]');
     storage.shouldFailWrite = (key) => key !== 'key';
 
-    await expect(records.writeValue('key', [1])).rejects.toThrow();
+    await expect(records.writeValue('key', [1])).rejects.toThrow('simulated failure');
 
     expect(getValues()).toEqual({ key: '[1,null]' });
   });

@@ -52,10 +52,14 @@ describe('getNextRenewalDate', () => {
     ${'a third year'}                | ${'annual'}  | ${'2024-06-20'} | ${'2027-01-09'} | ${'2027-06-20'}
     ${'a purchase on a leap day'}    | ${'annual'}  | ${'2028-02-29'} | ${'2028-03-01'} | ${'2029-02-28'}
   `('returns $expected for $situation', ({ plan, purchasedAt, now, expected }) => {
-    const toNoon = (dateKey) => new Date(`${dateKey}T12:00:00`);
+    const createNoonDate = (dateKey) => new Date(`${dateKey}T12:00:00`);
 
-    const renewalDate = getNextRenewalDate(`fovea_pro_${plan}`, toNoon(purchasedAt), toNoon(now));
+    const renewalDate = getNextRenewalDate(
+      `fovea_pro_${plan}`,
+      createNoonDate(purchasedAt),
+      createNoonDate(now),
+    );
 
-    expect(renewalDate).toEqual(toNoon(expected));
+    expect(renewalDate).toEqual(createNoonDate(expected));
   });
 });

@@ -88,7 +88,7 @@ it('repeats an unanswered trial', async () => {
   expect(await playSignalWatch()).toHaveLength(20);
 });
 
-it('lets an answered trial stand', async () => {
+it('keeps an answered trial without repeating it', async () => {
   const app = await playToFirstRing();
   tapSurface();
 
@@ -136,7 +136,7 @@ describe('Tracking', () => {
     expect(getDotCenters()).not.toEqual(firstCenters);
   });
 
-  it('lets a round stand that was paused during its reveal', async () => {
+  it('does not repeat a round that was paused during its reveal', async () => {
     await startDrillTask('tracking');
     for (const dot of (await followDots()).targets) await tapDot(dot);
 

@@ -3,7 +3,7 @@ import { createFakeServices } from '@test/services.fake';
 import { launchStores, launchRunningFocus } from '@test/stores';
 
 describe('the alert', () => {
-  it('needs no permission before the first session', async () => {
+  it('requests no permission before the first session', async () => {
     const { services } = await launchStores();
 
     expect(services.notifier.permission).toBe('undetermined');
@@ -37,16 +37,27 @@ describe('the alert', () => {
     expect(services.notifier.scheduled.get('focusEnd').time).toEqual(new Date(2027, 0, 9, 10, 8));
   });
 
-  it('is scheduled once a refused permission is granted in the system settings', async () => {
-    const services = createFakeServices();
-    services.notifier.promptResult = 'denied';
-    const { getFocusState } = await launchRunningFocus(services);
+  describe('once a refused permission is granted in the system settings', () => {
+    async function grantRefusedPermission() {
+      const services = createFakeServices();
+      services.notifier.promptResult = 'denied';
+      const app = await launchRunningFocus(services);
+      services.notifier.permission = 'granted';
+      await app.getFocusState().syncFocus();
+      return app;
+    }
 
-    services.notifier.permission = 'granted';
-    await getFocusState().syncFocus();
+    it('is scheduled', async () => {
+      const { services } = await grantRefusedPermission();
 
-    expect(services.notifier.scheduled.has('focusEnd')).toBe(true);
-    expect(getFocusState().alertFailure).toBeNull();
+      expect(services.notifier.scheduled.has('focusEnd')).toBe(true);
+    });
+
+    it('is no longer reported as failed', async () => {
+      const { getFocusState } = await grantRefusedPermission();
+
+      expect(getFocusState().alertFailure).toBeNull();
+    });
   });
 });
 

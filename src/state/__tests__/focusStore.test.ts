@@ -28,26 +28,44 @@ it('keeps paused time out of the focus time', async () => {
   expect(getSessions()).toMatchObject([{ result: { actualSec: 240, pausedSec: 300 } }]);
 });
 
-it('saves one session after two starts', async () => {
-  const { services, getFocusState, getSessions } = await launchStores();
+describe('End after two starts', () => {
+  async function endAfterTwoStarts() {
+    const app = await launchStores();
+    app.getFocusState().startFocus(FOCUS_PLAN);
+    app.getFocusState().startFocus(FOCUS_PLAN);
+    await app.getFocusState().endFocus();
+    await advanceTime(0);
+    return app;
+  }
 
-  getFocusState().startFocus(FOCUS_PLAN);
-  getFocusState().startFocus(FOCUS_PLAN);
-  await getFocusState().endFocus();
-  await advanceTime(0);
+  it('saves only the first session', async () => {
+    const { getSessions } = await endAfterTwoStarts();
 
-  expect(getSessions()).toMatchObject([{ id: 'generated-1' }]);
-  expectNoNotification(services);
+    expect(getSessions()).toMatchObject([{ id: 'generated-1' }]);
+  });
+
+  it('leaves no notification', async () => {
+    expectNoNotification((await endAfterTwoStarts()).services);
+  });
 });
 
-it('saves one completed session when End coincides with 00:00', async () => {
-  const { services, getFocusState, getSessions } = await launchRunningFocus();
-  shiftMinutes(25);
+describe('End that coincides with 00:00', () => {
+  async function endAtEndTime() {
+    const app = await launchRunningFocus();
+    shiftMinutes(25);
+    await Promise.all([app.getFocusState().endFocus(), app.getFocusState().syncFocus()]);
+    return app;
+  }
 
-  await Promise.all([getFocusState().endFocus(), getFocusState().syncFocus()]);
+  it('saves one completed session', async () => {
+    const { getSessions } = await endAtEndTime();
 
-  expect(getSessions()).toMatchObject([{ status: 'completed', result: { actualSec: 1500 } }]);
-  expectNoNotification(services);
+    expect(getSessions()).toMatchObject([{ status: 'completed', result: { actualSec: 1500 } }]);
+  });
+
+  it('leaves no notification', async () => {
+    expectNoNotification((await endAtEndTime()).services);
+  });
 });
 
 it('completes the session when Pause arrives after 00:00', async () => {
@@ -99,6 +117,14 @@ describe('after a kill', () => {
     const { getSessions } = await relaunchStores(services);
 
     expect(getSessions()).toMatchObject([{ status: 'ended_early', result: { actualSec: 420 } }]);
+  });
+
+  it('cancels the leftover notifications', async () => {
+    const { services } = await launchRunningFocus();
+    shiftMinutes(7);
+
+    await relaunchStores(services);
+
     expectNoNotification(services);
   });
 

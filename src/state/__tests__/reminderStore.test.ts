@@ -44,6 +44,20 @@ it('does not ask for the permission at launch', async () => {
   expect(notifier.permission).toBe('undetermined');
 });
 
+it.each([
+  ['dailyReminder', true, 'granted'],
+  ['weeklyReminder', true, 'granted'],
+  ['dailyReminder', false, 'undetermined'],
+])('after setting %s to %s has the permission %s', async (id, isEnabled, expected) => {
+  notifier.permission = 'undetermined';
+  const app = await launchStores({}, services);
+
+  app.getReminderState().setReminderEnabled(id, isEnabled);
+  await flushPendingWork();
+
+  expect(notifier.permission).toBe(expected);
+});
+
 it('schedules nothing without the permission', async () => {
   notifier.permission = 'denied';
 

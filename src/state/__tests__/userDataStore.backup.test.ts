@@ -11,12 +11,13 @@ import {
   buildTrials,
   NOW,
 } from '@test/builders';
+import { createFakeServices } from '@test/services.fake';
 import { launchStores, relaunchStores } from '@test/stores';
 import { buildBackup, buildBackupText, getSessionIds } from '@test/userData';
 
 const PRO_ENTITLEMENT = {
   pro: true,
-  productId: 'annual',
+  productId: 'fovea_pro_annual',
   expiresAt: '2099-01-01T00:00:00Z',
   lastCheckedAt: '2027-01-09T00:00:00Z',
 };
@@ -35,8 +36,10 @@ describe('shareBackup', () => {
     expect(trials).toEqual([{ sessionId: 'baseline', events: buildTrials(2) }]);
   });
 
-  it('writes no entitlement', async () => {
-    const app = await launchStores({ entitlement: PRO_ENTITLEMENT });
+  it('writes no entitlement for a subscriber', async () => {
+    const services = createFakeServices();
+    services.billing.activateSubscription();
+    const app = await launchStores({ entitlement: PRO_ENTITLEMENT }, services);
 
     const { text } = await app.exportFile('shareBackup');
 
@@ -134,7 +137,7 @@ describe('mergeBackup', () => {
     expect([...app.services.storage.values.values()].join()).not.toContain('"pro":true');
   });
 
-  it('excludes every other operation while it runs', async () => {
+  it('rejects deleteAllData while it runs', async () => {
     const app = await launchStores();
 
     const operations = Promise.all([mergeBackup(app), app.getUserDataState().deleteAllData()]);

@@ -36,9 +36,9 @@ describe.each([
   it.each(Object.entries(TEXT_COLORS_BY_BACKGROUND))(
     'gives text on %s a contrast of at least 4.5',
     (background, textColors) => {
-      const isTooFaint = (name) => getContrastRatio(colors[name], colors[background]) < 4.5;
+      const hasLowContrast = (name) => getContrastRatio(colors[name], colors[background]) < 4.5;
 
-      expect(textColors.filter(isTooFaint)).toEqual([]);
+      expect(textColors.filter(hasLowContrast)).toEqual([]);
     },
   );
 });

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 
 import { ReduceMotionProvider } from '@/hooks/ReduceMotionProvider';
 import { installFrameClock } from '@test/clock';
-import { hasCrossfade, hasMovement, hasSwell, sampleCompanion } from '@test/companion';
+import { hasCrossfade, hasMovement, hasScaledUp, sampleCompanion } from '@test/companion';
 import { setReduceMotion } from '@test/device';
 
 import { Companion } from '../Companion';
@@ -32,7 +32,7 @@ it('moves while its screen is focused', async () => {
   expect(hasMovement(await sampleCompanion())).toBe(true);
 });
 
-it('stops turning on an unfocused screen', async () => {
+it('stops rotating on an unfocused screen', async () => {
   blurScreen();
 
   const samples = await sampleCompanion();
@@ -45,26 +45,26 @@ describe('when reactionCount rises', () => {
     updateProps({ reactionCount: 1 });
   });
 
-  it('swells', async () => {
-    expect(hasSwell(await sampleCompanion())).toBe(true);
+  it('scales up', async () => {
+    expect(hasScaledUp(await sampleCompanion())).toBe(true);
   });
 
-  it('does not swell again when its screen regains focus', async () => {
+  it('does not scale up again when its screen regains focus', async () => {
     await sampleCompanion();
 
     blurScreen();
     focusScreen();
 
-    expect(hasSwell(await sampleCompanion())).toBe(false);
+    expect(hasScaledUp(await sampleCompanion())).toBe(false);
   });
 
-  it('defers the swell while another screen covers it', async () => {
+  it('defers the reaction while another screen covers it', async () => {
     blurScreen();
     await sampleCompanion();
 
     focusScreen();
 
-    expect(hasSwell(await sampleCompanion())).toBe(true);
+    expect(hasScaledUp(await sampleCompanion())).toBe(true);
   });
 
   it('only dims under Reduce Motion', async () => {

@@ -3,7 +3,7 @@ import { DRILL_IDS } from '@/domain/practice/records';
 
 import { describeLevelParameters } from '../levelParameterText';
 
-function getText(drillId, level) {
+function formatParameters(drillId, level) {
   return describeLevelParameters(drillId, level)
     .map(({ label, value }) => `${label} ${value}`)
     .join('; ');
@@ -21,11 +21,11 @@ it.each([
   ['sequence', 'Tiles to repeat 5; A tile every 560 ms'],
   ['feed', 'A post every 920 ms; Look-alike icons 20%'],
 ])('describes level 5 of %s', (drillId, expectedText) => {
-  expect(getText(drillId, 5)).toBe(expectedText);
+  expect(formatParameters(drillId, 5)).toBe(expectedText);
 });
 
 it.each(DRILL_IDS)('describes each level of %s differently', (drillId) => {
-  const texts = createRange(10).map((index) => getText(drillId, index + 1));
+  const texts = createRange(10).map((index) => formatParameters(drillId, index + 1));
 
   expect(new Set(texts).size).toBe(10);
 });

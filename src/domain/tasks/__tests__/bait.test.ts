@@ -22,8 +22,11 @@ const getEvents = (trials, recording) =>
   toTaskOutcome('bait', gradeBait(trials, recording, SIZE)).trials;
 
 describe('createBaitSchedule', () => {
-  it('is determined by its seed', () => {
+  it('is the same for one seed', () => {
     expect(createSchedule(1)).toEqual(createSchedule(1));
+  });
+
+  it('differs between seeds', () => {
     expect(createSchedule(1)).not.toEqual(createSchedule(2));
   });
 

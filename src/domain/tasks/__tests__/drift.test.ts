@@ -21,8 +21,11 @@ const getEvents = (trials, recording) =>
   toTaskOutcome('drift', gradeDrift(trials, recording)).trials;
 
 describe('createDriftSchedule', () => {
-  it('is determined by its seed', () => {
+  it('is the same for one seed', () => {
     expect(createSchedule(1)).toEqual(createSchedule(1));
+  });
+
+  it('differs between seeds', () => {
     expect(createSchedule(1)).not.toEqual(createSchedule(2));
   });
 

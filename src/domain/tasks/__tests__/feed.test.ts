@@ -21,8 +21,11 @@ const isTarget = (trial) => trial.stimulusType === 'target';
 const buildTouchAt = (timestamp, y) => buildTouch(timestamp, { x: 195, y });
 
 describe('createFeedSchedule', () => {
-  it('is determined by its seed', () => {
+  it('is the same for one seed', () => {
     expect(createSchedule(1)).toEqual(createSchedule(1));
+  });
+
+  it('differs between seeds', () => {
     expect(createSchedule(1)).not.toEqual(createSchedule(2));
   });
 

@@ -30,8 +30,11 @@ function getEvents(trials, { pressesMs = [], releasesMs = [], pausedAtMs = Infin
 }
 
 describe('createHoldTheLineSchedule', () => {
-  it('is determined by its seed', () => {
+  it('is the same for one seed', () => {
     expect(createSchedule(1)).toEqual(createSchedule(1));
+  });
+
+  it('differs between seeds', () => {
     expect(createSchedule(1)).not.toEqual(createSchedule(2));
   });
 
@@ -87,8 +90,8 @@ describe('gradeHoldTheLine', () => {
   });
 
   it('omits a bend during which the finger left the pad to pause', () => {
-    const play = { pressesMs: [0], releasesMs: [4100], pausedAtMs: 4700 };
-    expect(getEvents([decoy], play)).toEqual([]);
+    const padInput = { pressesMs: [0], releasesMs: [4100], pausedAtMs: 4700 };
+    expect(getEvents([decoy], padInput)).toEqual([]);
   });
 
   it('omits a trial met off the pad under 1500 ms after a pause', () => {
@@ -100,27 +103,28 @@ describe('gradeHoldTheLine', () => {
   });
 
   it('grades a trial met on the pad just after a pause', () => {
-    const play = { pausedAtMs: 3000, pressesMs: [3500], releasesMs: [4350] };
-    expect(getEvents([target], play)).toMatchObject([{ responseMs: 350, correct: true }]);
+    const padInput = { pausedAtMs: 3000, pressesMs: [3500], releasesMs: [4350] };
+    expect(getEvents([target], padInput)).toMatchObject([{ responseMs: 350, correct: true }]);
   });
 });
 
 describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
-  const measureAccuracy = (getPlay) =>
+  const measureAccuracy = (getPadInput) =>
     measureMeanAccuracy((seed) => {
       const trials = createSchedule(seed, level);
-      return getEvents(trials, getPlay(trials));
+      return getEvents(trials, getPadInput(trials));
     });
 
   /** Holds the pad from the start, and lifts for `liftMs` at each of `releasesMs`. */
-  const buildPlay = (releasesMs, liftMs) => ({
+  const buildPadInput = (releasesMs, liftMs) => ({
     pressesMs: [0, ...releasesMs.map((releaseMs) => releaseMs + liftMs)],
     releasesMs,
   });
   const getReleaseMs = ({ onsetMs }) => onsetMs + 450;
 
   it('is 100% for accurate play', () => {
-    const releaseAtTargets = (trials) => buildPlay(trials.filter(isTarget).map(getReleaseMs), 600);
+    const releaseAtTargets = (trials) =>
+      buildPadInput(trials.filter(isTarget).map(getReleaseMs), 600);
     expect(measureAccuracy(releaseAtTargets)).toBe(1);
   });
 
@@ -133,11 +137,11 @@ describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
   });
 
   it('is 50% for a release at every trial', () => {
-    expect(measureAccuracy((trials) => buildPlay(trials.map(getReleaseMs), 600))).toBe(0.5);
+    expect(measureAccuracy((trials) => buildPadInput(trials.map(getReleaseMs), 600))).toBe(0.5);
   });
 
   it.each([100, 250, 500, 1000, 2000])('is under 60%% for a release every %d ms', (intervalMs) => {
     const releasesMs = buildRepeatedTouches(intervalMs).map(({ timestamp }) => timestamp);
-    expect(measureAccuracy(() => buildPlay(releasesMs, 50))).toBeLessThan(0.6);
+    expect(measureAccuracy(() => buildPadInput(releasesMs, 50))).toBeLessThan(0.6);
   });
 });

@@ -61,7 +61,7 @@ describe('gradeInterference', () => {
     expect(gradeTouches(buildTouch(1500, LEFT_PAD)).correct).toBe(true);
   });
 
-  it('lets the first pad decide', () => {
+  it('grades only the first pad that is touched', () => {
     expect(gradeTouches(buildTouch(1400, RIGHT_PAD), buildTouch(1500, LEFT_PAD))).toMatchObject({
       correct: false,
       responseMs: 400,

@@ -13,14 +13,14 @@ describe('rewindToUnansweredTrial', () => {
     });
   });
 
-  it('lets an answered trial stand', () => {
+  it('does not repeat an answered trial', () => {
     expect(rewindToUnansweredTrial(TRIALS, { nextTrialIndex: 1, elapsedMs: 2600 }, true)).toEqual({
       nextTrialIndex: 1,
       elapsedMs: 2600,
     });
   });
 
-  it('lets a miss stand once its window has closed', () => {
+  it('does not repeat a miss once its window has closed', () => {
     expect(rewindToUnansweredTrial(TRIALS, { nextTrialIndex: 1, elapsedMs: 3500 }, false)).toEqual({
       nextTrialIndex: 1,
       elapsedMs: 2800,

@@ -11,12 +11,13 @@ import {
   startSequence,
 } from '../sequence';
 
-const startAtLevel = (seed, level) => startSequence(seed, getLevelParameters('sequence', level));
-const drawTileIndexes = (seed, level = 10) => startAtLevel(seed, level).round.tileIndexes;
+const startSequenceAtLevel = (seed, level) =>
+  startSequence(seed, getLevelParameters('sequence', level));
+const drawTileIndexes = (seed, level = 10) => startSequenceAtLevel(seed, level).round.tileIndexes;
 
 /** The round is 0, 4, 8, and its recall starts 3100 ms after `startMs`. */
 function recordTaps(tileIndexByElapsedMs, startMs = 0) {
-  const recording = startAtLevel(1, 1);
+  const recording = startSequenceAtLevel(1, 1);
   const start = { elapsedMs: startMs, activeMs: startMs };
   return Object.entries(tileIndexByElapsedMs)
     .map(([elapsedMs, tileIndex]) => ({ tileIndex, elapsedMs: Number(elapsedMs) }))
@@ -27,8 +28,11 @@ function recordTaps(tileIndexByElapsedMs, startMs = 0) {
 }
 
 describe('startSequence', () => {
-  it('is determined by its seed', () => {
+  it('is the same for one seed', () => {
     expect(drawTileIndexes(1)).toEqual(drawTileIndexes(1));
+  });
+
+  it('differs between seeds', () => {
     expect(drawTileIndexes(1)).not.toEqual(drawTileIndexes(2));
   });
 
@@ -104,7 +108,7 @@ describe('startNextRound at a pause', () => {
   });
 
   it('draws a new sequence', () => {
-    const recording = startAtLevel(1, 10);
+    const recording = startSequenceAtLevel(1, 10);
     const { round } = startNextRound(recording, { elapsedMs: 2000, activeMs: 2000 });
     expect(round.tileIndexes).not.toEqual(recording.round.tileIndexes);
   });
@@ -123,7 +127,7 @@ describe.each([1, 5, 10])('mean accuracy at level %d', (level) => {
   /** Calls `chooseTile` every 400 ms. It returns undefined to withhold the tap. */
   const measureAccuracy = (chooseTile) =>
     measureMeanAccuracy((seed) => {
-      let recording = startAtLevel(seed, level);
+      let recording = startSequenceAtLevel(seed, level);
       for (let elapsedMs = 0; elapsedMs < 60_000; elapsedMs += 400) {
         recording = advanceSequence(recording, { elapsedMs, activeMs: elapsedMs });
         const tileIndex = chooseTile(recording);

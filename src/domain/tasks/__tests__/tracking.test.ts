@@ -32,7 +32,7 @@ it('picks the nearer of two dots within reach', () => {
   expect(findNearestDot(ROUND, { x: 91, y: 150 }, 300)).toBe(1);
 });
 
-it('picks nothing beyond 32 pt', () => {
+it('picks no dot beyond 32 pt', () => {
   expect(findNearestDot(ROUND, { x: 60, y: 183 }, 300)).toBeNull();
 });
 

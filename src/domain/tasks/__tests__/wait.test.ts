@@ -24,8 +24,11 @@ describe.each([
   { level: 5, maxWaitMs: 5000, windowMs: 830 },
   { level: 10, maxWaitMs: 7500, windowMs: 530 },
 ])('createWaitSchedule at level $level', ({ level, maxWaitMs, windowMs }) => {
-  it('is determined by its seed', () => {
+  it('is the same for one seed', () => {
     expect(createSchedule(1, level)).toEqual(createSchedule(1, level));
+  });
+
+  it('differs between seeds', () => {
     expect(createSchedule(1, level)).not.toEqual(createSchedule(2, level));
   });
 

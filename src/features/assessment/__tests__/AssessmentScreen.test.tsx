@@ -47,7 +47,7 @@ describe('a finished assessment', () => {
     expectedLabels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
   });
 
-  it('is still there after a restart', async () => {
+  it('shows its index after a restart', async () => {
     const { services, getPathname } = await openAssessment();
     await playAssessment();
 
@@ -80,7 +80,7 @@ describe('a finished assessment', () => {
 });
 
 describe('a running assessment', () => {
-  it('saves nothing when it is abandoned', async () => {
+  it('returns to Home without saving when it is abandoned', async () => {
     const { services, getPathname } = await openAssessment();
     await pressButton('Begin test');
     await runFrames(6000);

@@ -22,7 +22,7 @@ it.each([
 });
 
 it.each(['a'.repeat(80), '📚'.repeat(80), 'مراجعة التقرير', '<b>R&D</b>'])(
-  'shows the task name %s as typed',
+  'shows the task name %s as typed, on the lock screen too',
   async (taskName) => {
     const { services } = await launchSetup();
 

@@ -58,7 +58,7 @@ describe('a run', () => {
     expect((await readStoredData(services)).sessions).toEqual([]);
   });
 
-  it('finishes when Pro lapses', async () => {
+  it('ends on a saved result with a locked "Go again" when Pro lapses', async () => {
     const app = await startDrill('drift', 5);
     app.services.billing.expireSubscription();
     await suspendApp(1000);

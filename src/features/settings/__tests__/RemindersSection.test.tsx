@@ -75,7 +75,7 @@ describe('the weekly reminder', () => {
     ['After your first test', []],
     ['Jan 13 at 9:41 AM', [buildAssessmentSession({ daysAgo: 3 })]],
     ['Your re-test is open now', [buildAssessmentSession({ daysAgo: 9 })]],
-  ])('can read "%s"', async (expected, sessions) => {
+  ])('shows its schedule as "%s"', async (expected, sessions) => {
     await launchSettings({ sessions, settings: { weeklyReminder: true } });
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('when the permission is refused', () => {
     return notifier;
   }
 
-  it('says so', async () => {
+  it('says that notifications are off', async () => {
     await refusePermission();
 
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();

@@ -22,13 +22,13 @@ async function startPlayback(sound = 'brown') {
   return { player, videoPlayer: videoPlayers[0], onInterruption, unsubscribe };
 }
 
-describe('play', () => {
-  it('is the first call to create a native player', () => {
-    const videoPlayers = installFakeVideoPlayers();
-    createDeviceAmbiencePlayer().stop();
-    expect(videoPlayers).toEqual([]);
-  });
+it('creates no native player before the first play', () => {
+  const videoPlayers = installFakeVideoPlayers();
+  createDeviceAmbiencePlayer().stop();
+  expect(videoPlayers).toEqual([]);
+});
 
+describe('play', () => {
   it.each([
     ['brown', 11, 'Brown noise'],
     ['rain', 12, 'Rain'],

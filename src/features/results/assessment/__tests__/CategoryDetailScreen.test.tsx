@@ -30,7 +30,7 @@ it.each([
   ['consistency', 'Signal Watch: 398 ms, give or take 83. Interference: 500 ms, give or take 88.'],
   ['distractor', 'Arrows agree: typically 460 ms. Arrows clash: typically 540 ms.'],
   ['tracking', /Round 4: 3 of 3 found\. Round 5: 1 of 3 found\. Round 6: 0 of 3 found\.$/],
-])('charts %s with a text equivalent', async (category, expected) => {
+])('draws the chart of %s with a text equivalent', async (category, expected) => {
   await openDetail(category);
 
   expect(screen.getByRole('img', { name: expected })).toBeOnTheScreen();
@@ -74,7 +74,7 @@ it('shows a loading state until the trials are read', async () => {
 });
 
 describe('after a failed read', () => {
-  async function openAfterFailedRead() {
+  async function openDetailAfterFailedRead() {
     const services = createFakeServices();
     services.storage.shouldFailRead = (key) => key === TRIALS_KEY;
     await openDetail('tracking', { services });
@@ -83,7 +83,7 @@ describe('after a failed read', () => {
   }
 
   it('loads the trials on retry', async () => {
-    await openAfterFailedRead();
+    await openDetailAfterFailedRead();
 
     await pressButton('Try again');
 
@@ -91,7 +91,7 @@ describe('after a failed read', () => {
   });
 
   it('asks for a restart when the key then reads as null', async () => {
-    const services = await openAfterFailedRead();
+    const services = await openDetailAfterFailedRead();
     services.storage.values.delete(TRIALS_KEY);
 
     await pressButton('Try again');
