@@ -22,27 +22,35 @@ describe.each([
   ['drill level 1', getTrackingDrillParameters(1), 0.22],
   ['drill level 10', getTrackingDrillParameters(10), 0.58],
 ])('dots in %s', (_name, parameters, expectedSpeed) => {
-  const createPaths = (seed) => createDotPaths(createRandom(seed), parameters);
+  const pathsBySeed = new Map();
+
+  /** Simulates each seed once for all tests. */
+  function getPaths(seed) {
+    if (!pathsBySeed.has(seed)) {
+      pathsBySeed.set(seed, createDotPaths(createRandom(seed), parameters));
+    }
+    return pathsBySeed.get(seed);
+  }
 
   it('stay inside the arena', () => {
     forEachSeed((seed) => {
-      const coordinates = createPaths(seed).flatMap((path) => path.flatMap(({ x, y }) => [x, y]));
+      const coordinates = getPaths(seed).flatMap((path) => path.flatMap(({ x, y }) => [x, y]));
       expect(coordinates.filter((value) => value < 0.06 || value > 0.94)).toEqual([]);
     }, RUN_COUNT);
   });
 
   it('never overlap', () => {
     forEachSeed((seed) => {
-      expect(getMinSeparation(createPaths(seed))).toBeGreaterThanOrEqual(0.12);
+      expect(getMinSeparation(getPaths(seed))).toBeGreaterThanOrEqual(0.12);
     }, RUN_COUNT);
   });
 
   it('pass within half a diameter of each other', () => {
-    expect(getMinSeparation(createPaths(1))).toBeLessThan(0.18);
+    expect(getMinSeparation(getPaths(1))).toBeLessThan(0.18);
   });
 
   it(`move at ${expectedSpeed} arena widths a second`, () => {
-    const [path] = createPaths(1);
+    const [path] = getPaths(1);
 
     const speeds = path.slice(1).map((point, step) => getDistance(path[step], point) * 60);
 
