@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/core/dates';
-
 import { launchApp, openTab, pressButton, readStoredData, remountApp } from '@test/app';
 import { buildAssessmentSession } from '@test/builders';
 import { pressNotification, suspendApp } from '@test/device';

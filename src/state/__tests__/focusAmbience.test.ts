@@ -1,6 +1,6 @@
 import { FOCUS_PLAN } from '@test/builders';
 import { advanceTime, shiftMinutes } from '@test/clock';
-import { launchStores, launchRunningFocus } from '@test/stores';
+import { launchRunningFocus, launchStores } from '@test/stores';
 
 it.each([
   [24, 'rain'],

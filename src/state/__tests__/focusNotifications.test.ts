@@ -1,6 +1,6 @@
 import { advanceTime, shiftMinutes } from '@test/clock';
 import { createFakeServices } from '@test/services.fake';
-import { launchStores, launchRunningFocus } from '@test/stores';
+import { launchRunningFocus, launchStores } from '@test/stores';
 
 describe('the alert', () => {
   it('requests no permission before the first session', async () => {

@@ -1,7 +1,7 @@
 import { ACTIVE_FOCUS_KEY, SESSIONS_KEY_PREFIX } from '@/data/storageKeys';
 import { FOCUS_PLAN } from '@test/builders';
 import { advanceTime, shiftMinutes } from '@test/clock';
-import { launchStores, launchRunningFocus, relaunchStores } from '@test/stores';
+import { launchRunningFocus, launchStores, relaunchStores } from '@test/stores';
 
 function expectNoNotification({ notifier, liveCountdown }) {
   expect(notifier.scheduled.size).toBe(0);

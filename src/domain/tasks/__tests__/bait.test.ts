@@ -5,8 +5,8 @@ import {
   buildRecording,
   buildRepeatedTouches,
   buildTouch,
-  measureMeanAccuracy,
   insertPause,
+  measureMeanAccuracy,
 } from '@test/recording';
 
 import { createBaitSchedule, getShapeOffset, gradeBait } from '../bait';

@@ -5,8 +5,8 @@ import {
   buildRecording,
   buildRepeatedTouches,
   buildTouch,
-  measureMeanAccuracy,
   insertPause,
+  measureMeanAccuracy,
 } from '@test/recording';
 
 import { createFeedSchedule, getFeedViewport, gradeFeed } from '../feed';

@@ -6,7 +6,7 @@ const TICK_STEP_MS = 100;
 
 export const PLOT_HEIGHT = 132;
 /** Room above and below the outer gridlines, for their labels and for a dot that lies on them. */
-export const PLOT_INSET = AXIS_LABEL_HEIGHT / 2;
+const PLOT_INSET = AXIS_LABEL_HEIGHT / 2;
 
 export interface TimeAxis {
   /** Top to bottom, evenly spaced. */
