@@ -13,7 +13,6 @@ export function AxisLabel({ children }: { children: string | number }): ReactNod
     <Text
       variant="caption"
       color="textSecondary"
-      isTabular
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={styles.label}
     >
