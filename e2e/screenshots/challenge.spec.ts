@@ -37,3 +37,8 @@ test('practice challenge', async ({ page }) => {
   await runUntilVisible(page, page.getByRole('button', { name: 'Start full test' }));
   await captureScreen(page, 'challenge-result');
 });
+
+test('abandoned daily challenge', async ({ page }) => {
+  await openApp(page, '/session/daily-abandoned?scenario=three-months');
+  await captureScreen(page, 'daily-result-abandoned');
+});

@@ -58,6 +58,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         { backgroundColor: colors[fill], borderColor: colors[border] },
+        isBusy && styles.busy,
         style,
       ]}
     >
@@ -88,5 +89,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: MIN_TOUCH_SIZE },
+  busy: { opacity: 1 },
   label: { flexShrink: 1 },
 });

@@ -17,6 +17,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Sits at the end of the row, or under the text at large text sizes. */
   trailing?: ReactNode;
+  /** An icon that stays at the end of the row at every text size. */
+  accessory?: ReactNode;
   hasChevron?: boolean;
   /** Makes the whole row one button. */
   onPress?: () => void;
@@ -31,6 +33,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  accessory,
   hasChevron = false,
   onPress,
   isDisabled,
@@ -49,9 +52,10 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-        {isLargeText && trailing}
+        {isLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
       {!isLargeText && trailing}
+      {accessory}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  stackedTrailing: { marginTop: spacing.sm, maxWidth: '100%' },
   text: { flex: 1, alignItems: 'flex-start' },
 });

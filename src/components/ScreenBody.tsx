@@ -1,47 +1,53 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';
 
+import { ScrollArea } from './ScrollArea';
+
 export interface ScreenBodyProps {
   /** Stays at the bottom. At large text sizes it scrolls, so that it leaves room for the content. */
   footer?: ReactNode;
+  /** Keeps `footer` on screen at every text size, for the controls of a running clock. */
+  isFooterAlwaysPinned?: boolean;
   /** Centres the content vertically when it is shorter than the screen. */
   isCentered?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Scrolling content above a footer of actions. */
+/** Scrolling content above a footer of actions. Without a pinned footer it scrolls under `bottomInset`. */
 export function ScreenBody({
   footer,
+  isFooterAlwaysPinned = false,
   isCentered = false,
+  bottomInset = 0,
   contentStyle,
   children,
-}: ScreenBodyProps): ReactNode {
+}: ScreenBodyProps & { bottomInset?: number }): ReactNode {
   const isLargeText = useIsLargeText();
-  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
+  const isPinned = Boolean(footer) && (isFooterAlwaysPinned || !isLargeText);
+  const footerView = (
+    <View style={{ paddingBottom: bottomInset }}>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
 
   return (
     <>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
+      <ScrollArea hasBottomDivider={isPinned}>
         <View style={[styles.content, isCentered && styles.centered, contentStyle]}>
           {children}
         </View>
-        {isLargeText && footerView}
-      </ScrollView>
-      {!isLargeText && footerView}
+        {!isPinned && footerView}
+      </ScrollArea>
+      {isPinned && footerView}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.md,

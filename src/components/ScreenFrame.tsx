@@ -13,15 +13,15 @@ import { gradients } from '@/theme/tokens';
 export interface ScreenFrameProps {
   /** Uses the always-dark gradient and the immersive theme. */
   isImmersive?: boolean;
-  /** In a tab, the tab bar covers the bottom inset. */
-  isTab?: boolean;
+  /** False when a tab bar or the content itself covers the bottom inset. */
+  hasBottomInset?: boolean;
   children: ReactNode;
 }
 
 /** A screen's background, theme, status bar and safe area. Use Screen unless nothing scrolls. */
 export function ScreenFrame({
   isImmersive = false,
-  isTab = false,
+  hasBottomInset = true,
   children,
 }: ScreenFrameProps): ReactNode {
   const appearanceTheme = useTheme();
@@ -29,7 +29,7 @@ export function ScreenFrame({
   const isFocused = useIsFocused();
   const theme = isImmersive ? immersiveTheme : appearanceTheme;
   const barIconStyle = theme.isDark ? 'light' : 'dark';
-  const insetStyle = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
+  const insetStyle = { paddingTop: insets.top, paddingBottom: hasBottomInset ? insets.bottom : 0 };
 
   return (
     <ThemeContext value={theme}>

@@ -10,11 +10,16 @@ export function TabHeader({ title, caption }: { title: string; caption?: string 
   return (
     <View style={styles.header}>
       {caption !== undefined && (
-        <Text variant="label" color="textSecondary" style={styles.caption}>
+        <Text
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.4}
+          style={styles.caption}
+        >
           {caption}
         </Text>
       )}
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.25}>
         {title}
       </Text>
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/theme/ThemeContext';
 import type { ColorName } from '@/theme/themes';
-import { CONTROL_HEIGHT, radii, spacing } from '@/theme/tokens';
+import { applyOpacity, CONTROL_HEIGHT, radii, spacing } from '@/theme/tokens';
 import { getMaxFontScale, textStyles } from '@/theme/typography';
 
 import { Text } from './Text';
@@ -28,7 +28,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
   const [hasFocus, setHasFocus] = useState(false);
-  const validBorderColor = hasFocus ? colors[accentColor] : colors.border;
+  const validBorderColor = hasFocus ? colors[accentColor] : applyOpacity(colors.textSecondary, 0.6);
   const borderColor = errorMessage === undefined ? validBorderColor : colors.error;
   useAnnouncement(errorMessage);
 
@@ -49,7 +49,7 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && (
-          <Text variant="caption" color="textSecondary" isTabular>
+          <Text variant="caption" color="textSecondary" isTabular maxFontSizeMultiplier={1.2}>
             {suffix}
           </Text>
         )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';
 
 import { Text } from './Text';
@@ -12,12 +13,17 @@ interface ValueRowProps {
 }
 
 export function ValueRow({ label, value, style }: ValueRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={[styles.row, style]}>
-      <Text variant="bodySmall" color="textSecondary" style={styles.label}>
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.container, !isLargeText && styles.row, style]}
+    >
+      <Text variant="bodySmall" color="textSecondary" style={!isLargeText && styles.label}>
         {label}
       </Text>
-      <Text variant="label" align="right" style={styles.value}>
+      <Text variant="label" style={!isLargeText && styles.value}>
         {value}
       </Text>
     </View>
@@ -25,7 +31,8 @@ export function ValueRow({ label, value, style }: ValueRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  container: { paddingVertical: spacing.md },
   label: { flex: 1 },
-  value: { maxWidth: '60%' },
+  value: { maxWidth: '60%', textAlign: 'right' },
 });

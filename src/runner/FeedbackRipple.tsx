@@ -8,10 +8,10 @@ import { radii } from '@/theme/tokens';
 
 import type { Feedback } from './useFeedback';
 
-const PEAK_OPACITY = 0.22;
+const PEAK_OPACITY = 0.9;
 const GROWTH = 0.6;
 
-/** A green or red disc that spreads from the centre of its parent after each response. */
+/** A green or red ring that spreads from the centre of its parent after each response. */
 export function FeedbackRipple({
   feedback,
   size,
@@ -26,7 +26,7 @@ export function FeedbackRipple({
   const animatedStyle = useAnimatedStyle(() => {
     const remaining = (1 - progress.get()) ** 2;
     return {
-      backgroundColor: kind.get() === 'correct' ? success : error,
+      borderColor: kind.get() === 'correct' ? success : error,
       opacity: kind.get() === 'missed' ? 0 : PEAK_OPACITY * remaining,
       transform: [{ scale: 1 + growth * (1 - remaining) }],
     };
@@ -36,5 +36,5 @@ export function FeedbackRipple({
 }
 
 const styles = StyleSheet.create({
-  ripple: { position: 'absolute', borderRadius: radii.full },
+  ripple: { position: 'absolute', borderRadius: radii.full, borderWidth: 3 },
 });

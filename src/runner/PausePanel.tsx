@@ -46,7 +46,7 @@ export function PausePanel({
   );
 
   return (
-    <ScreenBody isCentered footer={footer}>
+    <ScreenBody isCentered isFooterAlwaysPinned footer={footer}>
       <Message icon="pause" iconColor="warning" title={title} body={body}>
         {children}
       </Message>

@@ -3,7 +3,8 @@ import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-nati
 import { playHaptic } from '@/components/haptics';
 import { createTiming } from '@/theme/motion';
 
-const FEEDBACK_TIMING = createTiming(560, Easing.linear);
+/** Ends within Bait's 500 ms between trials. */
+const FEEDBACK_TIMING = createTiming(480, Easing.linear);
 
 export type FeedbackKind = 'correct' | 'incorrect' | 'missed';
 

@@ -1,4 +1,9 @@
-import { Easing, ReduceMotion, type WithTimingConfig } from 'react-native-reanimated';
+import {
+  Easing,
+  ReduceMotion,
+  type EasingFunction,
+  type WithTimingConfig,
+} from 'react-native-reanimated';
 
 /**
  * Returns a `withTiming` config that always runs. Reanimated reads Reduce Motion only at launch, so
@@ -6,9 +11,14 @@ import { Easing, ReduceMotion, type WithTimingConfig } from 'react-native-reanim
  */
 export function createTiming(
   durationMs: number,
-  easing: WithTimingConfig['easing'] = Easing.out(Easing.cubic),
+  easing: EasingFunction = Easing.out(Easing.cubic),
 ): WithTimingConfig {
-  return { duration: durationMs, easing, reduceMotion: ReduceMotion.Never };
+  // After a slow render, the first frame can be stamped before the start of the animation.
+  const applyEasing = (progress: number): number => {
+    'worklet';
+    return easing(Math.max(0, progress));
+  };
+  return { duration: durationMs, easing: applyEasing, reduceMotion: ReduceMotion.Never };
 }
 
 export const ENTRY_TIMING = createTiming(600);

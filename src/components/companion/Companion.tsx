@@ -22,7 +22,7 @@ const REACTION_TIMING = createTiming(1600, Easing.inOut(Easing.quad));
 const REACTION_DELAY_MS = 300;
 const PULSES_PER_TURN = 10;
 const PULSE_SCALE = 0.03;
-const REACTION_SCALE = 0.18;
+const REACTION_SCALE = 0.14;
 const REACTION_FADE = 0.6;
 
 interface CompanionProps extends CompanionArtworkProps {

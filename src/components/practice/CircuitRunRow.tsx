@@ -34,7 +34,7 @@ export function CircuitRunRow({ run, allRuns }: CircuitRunRowProps): ReactNode {
       <DrillIcon drillId={run.drillId} />
       <View style={styles.content}>
         <View style={styles.title}>
-          <Text variant="label" style={styles.content}>
+          <Text variant="label" style={styles.name}>
             {DRILL_CONTENT[run.drillId].name}
           </Text>
           <Text variant="heading" isTabular>
@@ -58,6 +58,7 @@ export function CircuitRunRow({ run, allRuns }: CircuitRunRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   content: { flex: 1 },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexGrow: 1, maxWidth: '100%' },
   badge: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

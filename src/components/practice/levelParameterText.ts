@@ -48,7 +48,7 @@ const PARAMETER_FORMATTERS: {
     { label: 'Time to tap', value: formatMilliseconds(windowMs) },
   ],
   metronome: ({ darkBeatCount, toleranceMs }) => [
-    { label: 'Dark beats in eight', value: String(darkBeatCount) },
+    { label: 'Dark beats', value: `${darkBeatCount} of 8` },
     { label: 'Allowed error', value: formatMilliseconds(toleranceMs) },
   ],
   sequence: ({ sequenceLength, stepMs }) => [

@@ -24,6 +24,9 @@ export const CATEGORY_DRILLS: Record<Category, readonly DrillId[]> = {
   tracking: ['tracking', 'sequence'],
 };
 
+/** The drills that have non-target trials. */
+export const DECOY_DRILL_IDS: readonly DrillId[] = ['signal', 'holdTheLine', 'drift', 'feed'];
+
 const FREE_DRILL_IDS: readonly DrillId[] = ['signal', 'interference', 'tracking'];
 
 export function isProDrill(drillId: DrillId): boolean {

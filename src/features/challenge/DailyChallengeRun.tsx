@@ -47,7 +47,7 @@ export function DailyChallengeRun({ start }: { start: SessionStart }): ReactNode
           title="Challenge paused"
           body={
             isAttemptUsed
-              ? 'This is today’s one try. If you leave, the cells you haven’t played count as misses.'
+              ? 'This is today’s one try. If you leave, the remaining rings count as misses.'
               : 'No ring has been shown yet.'
           }
           abandonNote={

@@ -14,6 +14,8 @@ const MIN_RING_SIZE = 200;
 /** The height of everything but the ring, which takes the rest. */
 const TEXT_AND_CONTROLS_HEIGHT = 400;
 const MAX_LARGE_NAME_LENGTH = 40;
+/** Larger labels would push the clock off a small screen. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 /** The task name above its running clock. */
 export function TaskCountdown({ activeFocus }: { activeFocus: ActiveFocus }): ReactNode {
@@ -26,10 +28,20 @@ export function TaskCountdown({ activeFocus }: { activeFocus: ActiveFocus }): Re
   return (
     <View style={[styles.container, ringSize === MAX_RING_SIZE && styles.tallContainer]}>
       <View style={styles.task}>
-        <Text variant="overline" color="textSecondary" align="center">
+        <Text
+          variant="overline"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          color="textSecondary"
+          align="center"
+        >
           Focusing on
         </Text>
-        <Text role="heading" variant={isLongName ? 'heading' : 'subtitle'} align="center">
+        <Text
+          role="heading"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          variant={isLongName ? 'heading' : 'subtitle'}
+          align="center"
+        >
           {taskName}
         </Text>
       </View>

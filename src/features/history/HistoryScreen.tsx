@@ -29,7 +29,7 @@ export function HistoryScreen(): ReactNode {
     );
   }
   return (
-    <ScreenFrame isTab>
+    <ScreenFrame hasBottomInset={false}>
       {header}
       <HistoryList
         sessions={sessions}

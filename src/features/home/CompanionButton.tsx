@@ -6,6 +6,7 @@ import { Companion } from '@/components/companion/Companion';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useCompanionProgress } from '@/hooks/useCompanionProgress';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 /** The share of `size`, on each side, that holds only the halo and may overlap its neighbours. */
 const HALO_INSET_RATIO = 0.13;
@@ -25,6 +26,7 @@ export function CompanionButton({
   style,
 }: CompanionButtonProps): ReactNode {
   const { clarity, reachedMilestoneCount } = useCompanionProgress();
+  const captionAlign = useIsLargeText() ? 'left' : 'right';
 
   return (
     <Touchable
@@ -42,10 +44,10 @@ export function CompanionButton({
       </View>
       {hasCaption && (
         <View>
-          <Text variant="caption" color="textSecondary" align="right">
+          <Text variant="caption" color="textSecondary" align={captionAlign}>
             Your light
           </Text>
-          <Text variant="label" align="right">{`${clarity}% clear`}</Text>
+          <Text variant="label" align={captionAlign}>{`${clarity}% clear`}</Text>
         </View>
       )}
     </Touchable>

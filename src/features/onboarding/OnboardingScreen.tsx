@@ -1,6 +1,7 @@
 import { Redirect, useFocusEffect, type Href } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { Companion } from '@/components/companion/Companion';
@@ -14,14 +15,17 @@ import { useSettingsStore } from '@/state/StoresContext';
 import { spacing } from '@/theme/tokens';
 
 /** The height of everything but the companion, which takes the rest. */
-const TEXT_AND_BUTTONS_HEIGHT = 580;
+const TEXT_AND_BUTTONS_HEIGHT = 500;
+const MIN_COMPANION_SIZE = 72;
 
 export function OnboardingScreen(): ReactNode {
   const onboarded = useSettingsStore((state) => state.settings.onboarded);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const [destination, setDestination] = useState<Href | null>(null);
   const { height } = useWindowDimensions();
-  const isShortScreen = height < TEXT_AND_BUTTONS_HEIGHT;
+  const insets = useSafeAreaInsets();
+  const spareHeight = height - insets.top - insets.bottom - TEXT_AND_BUTTONS_HEIGHT;
+  const isShortScreen = spareHeight < MIN_COMPANION_SIZE;
 
   function finishOnboarding(href: Href): void {
     setDestination(href);
@@ -53,7 +57,7 @@ export function OnboardingScreen(): ReactNode {
       }
     >
       <View style={styles.hero}>
-        <Companion size={clamp(height - TEXT_AND_BUTTONS_HEIGHT, 72, 260)} clarity={70} />
+        <Companion size={clamp(spareHeight, MIN_COMPANION_SIZE, 260)} clarity={70} />
         <Text role="heading" variant={isShortScreen ? 'subtitle' : 'display'} align="center">
           {'An honest look at\nyour attention'}
         </Text>

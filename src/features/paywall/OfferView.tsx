@@ -68,7 +68,7 @@ export function OfferView({ actions }: { actions: BillingActions }): ReactNode {
       />
       {!isShortScreen && <BenefitList />}
       {status === 'loading' && <PlanSkeleton />}
-      {status === 'failed' && (
+      {status === 'failed' && actions.outcome !== 'restoreFailed' && (
         <Notice
           icon="cloud-offline-outline"
           title="Can’t reach the store"

@@ -8,6 +8,7 @@ import { CircuitRunRow } from '@/components/practice/CircuitRunRow';
 import { getCircuitName } from '@/components/practice/circuitText';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { getItemAt } from '@/core/array';
@@ -77,9 +78,11 @@ export function CircuitInterstitial({
       footer={<Button label="Start drill" icon="play" onPress={onStart} />}
     >
       {lastRun && (
-        <ListCard>
-          <CircuitRunRow run={lastRun} allRuns={allRuns} />
-        </ListCard>
+        <Section title="Just finished">
+          <ListCard>
+            <CircuitRunRow run={lastRun} allRuns={allRuns} />
+          </ListCard>
+        </Section>
       )}
       <DrillInstructions
         drillId={drillId}

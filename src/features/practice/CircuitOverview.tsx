@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { Category } from '@/domain/category';
+import { DRILL_CATEGORIES } from '@/domain/practice/catalog';
 import { planCircuitSteps, type CircuitPlan } from '@/domain/practice/circuit';
 import { deriveDrillProgress } from '@/domain/practice/progress';
 import type { CircuitLength } from '@/domain/practice/records';
@@ -75,7 +76,7 @@ export function CircuitOverview({ length, onStart }: CircuitOverviewProps): Reac
               key={drillId}
               leading={<DrillIcon drillId={drillId} />}
               title={DRILL_CONTENT[drillId].name}
-              subtitle={`For ${CATEGORY_CONTENT[category].name}`}
+              subtitle={`${category === DRILL_CATEGORIES[drillId] ? 'For' : 'Also for'} ${CATEGORY_CONTENT[category].name}`}
               trailing={
                 <Text variant="caption" color="textSecondary">
                   {`Level ${deriveDrillProgress(runs, drillId).level}`}

@@ -39,10 +39,11 @@ export function DrillInstructions({ drillId, overline }: DrillInstructionsProps)
 const styles = StyleSheet.create({
   instructions: {
     flexGrow: 1,
+    gap: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  illustration: { marginBottom: spacing.xl },
+  illustration: { marginBottom: spacing.lg },
 });

@@ -12,7 +12,7 @@ import { Star } from '@/components/practice/Star';
 import { Text } from '@/components/Text';
 import { DRILL_CATEGORIES } from '@/domain/practice/catalog';
 import { STAR_LEVELS, type DrillProgress } from '@/domain/practice/progress';
-import { spacing } from '@/theme/tokens';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface DrillRowProps {
   progress: DrillProgress;
@@ -21,6 +21,7 @@ interface DrillRowProps {
 
 export function DrillRow({ progress, isLocked }: DrillRowProps): ReactNode {
   const { drillId, level, stars } = progress;
+  const isLargeText = useIsLargeText();
   const { name } = DRILL_CONTENT[drillId];
   const categoryName = CATEGORY_CONTENT[DRILL_CATEGORIES[drillId]].name;
   const label = `${name}, ${categoryName}, level ${level}, ${stars} of ${STAR_LEVELS.length} stars`;
@@ -33,30 +34,25 @@ export function DrillRow({ progress, isLocked }: DrillRowProps): ReactNode {
       accessibilityLabel={formatLockedLabel(label, isLocked)}
       onPress={() => openPractice(`/drill/${drillId}`, isLocked)}
       trailing={
-        <View style={styles.trailing}>
-          <View style={styles.progress}>
-            <Text variant="labelSmall" color="textSecondary">
-              {`Level ${level}`}
-            </Text>
-            <View style={styles.stars}>
-              {STAR_LEVELS.map((starLevel, index) => (
-                <Star key={starLevel} isEarned={index < stars} size={14} />
-              ))}
-            </View>
+        <View style={!isLargeText && styles.progress}>
+          <Text variant="labelSmall" color="textSecondary">
+            {`Level ${level}`}
+          </Text>
+          <View style={styles.stars}>
+            {STAR_LEVELS.map((starLevel, index) => (
+              <Star key={starLevel} isEarned={index < stars} size={14} />
+            ))}
           </View>
-          <Icon
-            name={isLocked ? 'lock-closed' : 'chevron-forward'}
-            size={18}
-            color="textSecondary"
-          />
         </View>
+      }
+      accessory={
+        <Icon name={isLocked ? 'lock-closed' : 'chevron-forward'} size={18} color="textSecondary" />
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   progress: { alignItems: 'flex-end' },
   stars: { flexDirection: 'row', gap: 1 },
 });

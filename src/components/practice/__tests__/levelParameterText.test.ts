@@ -17,7 +17,7 @@ it.each([
   ['drift', 'Size of a drift 22 pt; A drift lasts 960 ms'],
   ['bait', 'Shapes 6; Time to tap 1.6 s; Rounds with bait 70%'],
   ['wait', 'Longest wait 5 s; Time to tap 830 ms'],
-  ['metronome', 'Dark beats in eight 4; Allowed error 110 ms'],
+  ['metronome', 'Dark beats 4 of 8; Allowed error 110 ms'],
   ['sequence', 'Tiles to repeat 5; A tile every 560 ms'],
   ['feed', 'A post every 920 ms; Look-alike icons 20%'],
 ])('describes level 5 of %s', (drillId, expectedText) => {

@@ -34,6 +34,7 @@ export function CountdownScreen(): ReactNode {
     <Screen
       isImmersive
       isCentered
+      isFooterAlwaysPinned
       header={<ScreenHeader action="minimize" />}
       footer={<CountdownControls isPaused={isPaused} />}
     >

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 
 import { Notice } from '@/components/Notice';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { FocusState } from '@/state/focusStore';
 import { useFocusStore } from '@/state/StoresContext';
 
@@ -26,6 +28,16 @@ function selectFailure(state: FocusState): keyof typeof NOTICES | null {
 /** Says what will be missing outside the app, before the user locks the phone. */
 export function NotificationNotice(): ReactNode {
   const failure = useFocusStore(selectFailure);
+  // If system settings do not open, the notice stays and still says what to do.
+  const settingsLink = useAsyncAction(() => Linking.openSettings());
+  const settingsAction = { label: 'Open system settings', onPress: settingsLink.runAction };
   if (!failure) return null;
-  return <Notice tone="neutral" icon="notifications-off-outline" {...NOTICES[failure]} />;
+  return (
+    <Notice
+      tone="neutral"
+      icon="notifications-off-outline"
+      {...NOTICES[failure]}
+      action={failure === 'permissionDenied' ? settingsAction : undefined}
+    />
+  );
 }

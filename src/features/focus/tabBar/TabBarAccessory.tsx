@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatFocusTime } from '@/components/content/focus';
+import { Divider } from '@/components/Divider';
 import { Notice } from '@/components/Notice';
 import { useFocusStore } from '@/state/StoresContext';
 import { ThemeContext, useTheme } from '@/theme/ThemeContext';
@@ -22,6 +23,7 @@ export function TabBarAccessory({ isFocusTab }: { isFocusTab: boolean }): ReactN
     <ThemeContext value={theme}>
       <View style={{ backgroundColor: theme.colors.background }}>
         {activeFocus && !isFocusTab && <TimeLeftBar activeFocus={activeFocus} />}
+        {recoveredSession && <Divider />}
         {recoveredSession && (
           <View style={styles.notice}>
             <Notice

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
@@ -57,12 +58,13 @@ export function MetricPicker({ selectedMetric, onSelect }: MetricPickerProps): R
                   <ListRow
                     leading={<IconTile icon={icon} color={color} />}
                     title={name}
-                    trailing={isSelected && <Icon name="checkmark" size={22} color="primary" />}
+                    accessory={isSelected && <Icon name="checkmark" size={22} color="primary" />}
                   />
                 </Touchable>
               );
             })}
           </View>
+          <Button label="Cancel" variant="secondary" onPress={() => setIsOpen(false)} />
         </Sheet>
       )}
     </>

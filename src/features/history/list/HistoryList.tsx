@@ -1,14 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/Text';
 import type { Session } from '@/domain/session';
-import { spacing } from '@/theme/tokens';
 
 import { DayHeading } from './DayHeading';
+import { EmptyFilter } from './EmptyFilter';
 import { FilterBar } from './FilterBar';
-import { FILTER_CONTENT, filterSessions, type HistoryFilter } from './historyFilters';
+import { filterSessions, type HistoryFilter } from './historyFilters';
 import { createHistoryItems, getItemKey } from './historyItems';
 import { ListCell } from './ListCell';
 import { SessionRow } from './SessionRow';
@@ -48,15 +46,7 @@ export function HistoryList({ sessions, now, header }: HistoryListProps): ReactN
           <FilterBar selectedFilter={filter} onSelect={setFilter} />
         </>
       }
-      ListEmptyComponent={
-        <Text color="textSecondary" align="center" style={styles.emptyMessage}>
-          {FILTER_CONTENT[filter].emptyMessage}
-        </Text>
-      }
+      ListEmptyComponent={filter === 'all' ? null : <EmptyFilter filter={filter} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  emptyMessage: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.xl },
-});

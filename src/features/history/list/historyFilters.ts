@@ -9,13 +9,13 @@ export const FILTER_CONTENT: Record<HistoryFilter, { label: string; emptyMessage
     label: 'All',
     emptyMessage: 'Tests, challenges, drills and focus sessions will all be kept here.',
   },
-  assessments: { label: 'Tests', emptyMessage: 'No tests yet. Start one from Home.' },
-  daily: { label: 'Daily', emptyMessage: 'No daily challenges yet. Today’s is on Home.' },
+  assessments: { label: 'Tests', emptyMessage: 'No tests yet.' },
+  daily: { label: 'Daily', emptyMessage: 'No daily challenges yet.' },
   practice: {
     label: 'Practice',
-    emptyMessage: 'No practice yet. Pick a drill in the Practice tab.',
+    emptyMessage: 'No practice yet.',
   },
-  focus: { label: 'Focus', emptyMessage: 'No focus sessions yet. Start one in the Focus tab.' },
+  focus: { label: 'Focus', emptyMessage: 'No focus sessions yet.' },
 };
 
 const FILTER_BY_KIND: Record<SessionKind, HistoryFilter> = {

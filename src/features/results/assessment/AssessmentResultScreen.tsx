@@ -25,6 +25,14 @@ export function AssessmentResultScreen({ session }: { session: AssessmentSession
     >
       {valid ? <ValidIndexCard session={session} /> : <InvalidIndexCard index={index} />}
       {!valid && <InvalidReasonNotices session={session} />}
+      {session.scaleVersion === 'v1' && (
+        <Notice
+          tone="neutral"
+          icon="time-outline"
+          title="Scored on the earlier scale"
+          message="Valid results tagged v1 compare directly with newer ones."
+        />
+      )}
       {familiarityFlag && (
         <Notice
           icon="bulb-outline"
@@ -43,14 +51,6 @@ export function AssessmentResultScreen({ session }: { session: AssessmentSession
           <CategoryRow key={category} session={session} category={category} />
         ))}
       </ListCard>
-      {session.scaleVersion === 'v1' && (
-        <Notice
-          tone="neutral"
-          icon="time-outline"
-          title="Scored on the earlier scale"
-          message="Valid results tagged v1 compare directly with newer ones."
-        />
-      )}
     </Screen>
   );
 }

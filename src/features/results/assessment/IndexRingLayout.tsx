@@ -20,7 +20,7 @@ export function IndexRingLayout({ index, isValid, children }: IndexRingLayoutPro
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const isLargeRing = isValid && width >= MIN_WIDTH_FOR_LARGE_RING;
+  const isLargeRing = isLargeText || (isValid && width >= MIN_WIDTH_FOR_LARGE_RING);
 
   return (
     <View style={isLargeText ? styles.column : styles.row}>

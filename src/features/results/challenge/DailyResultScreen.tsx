@@ -20,7 +20,7 @@ function getNote(isCompleted: boolean, isToday: boolean): string {
   const patternNote = isToday
     ? 'Everyone gets the same pattern today.'
     : 'Everyone got the same pattern that day.';
-  const firstLine = isCompleted ? patternNote : 'Left early, so unplayed cells count as misses.';
+  const firstLine = isCompleted ? patternNote : 'Left early, so unplayed squares count as misses.';
   return isToday ? `${firstLine}\nThe next one opens at midnight.` : firstLine;
 }
 

@@ -52,7 +52,7 @@ export function PracticeChallengeResultScreen({
       <ChallengeSummary
         result={session.result}
         dateLabel={formatDateTime(session.startedAt)}
-        note={'Each cell is two rings.\nOnly the full test gives an Attention Index.'}
+        note={'Each square stands for two rings.\nOnly the full test gives an Attention Index.'}
       />
     </Screen>
   );

@@ -67,7 +67,7 @@ export function FocusFinishedScreen({ session }: { session: FocusSession }): Rea
           </Text>
         )}
         <Text role="heading" variant="title" align="center">
-          {isCompleted ? `${plannedMin} minutes, done` : `${formatFocusTime(actualSec)} saved`}
+          {isCompleted ? `${plannedMin} minutes, done` : `${formatFocusTime(actualSec)} of focus`}
         </Text>
         <Text color="textSecondary" align="center">
           {taskName}

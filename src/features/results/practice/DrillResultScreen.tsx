@@ -6,7 +6,9 @@ import { MetricCard } from '@/components/MetricCard';
 import { DrillLevelCard } from '@/components/practice/DrillLevelCard';
 import { describeLevelReason } from '@/components/practice/levelText';
 import { NewStarBadge } from '@/components/practice/NewStarBadge';
+import { Text } from '@/components/Text';
 import { pluralizeNoun } from '@/core/format';
+import { DECOY_DRILL_IDS } from '@/domain/practice/catalog';
 import { getStarOutcome } from '@/domain/practice/outcome';
 import type { SessionOfKind } from '@/domain/session';
 import { useDrillRuns } from '@/hooks/useDrillRuns';
@@ -34,6 +36,11 @@ export function DrillResultScreen({ session, isJustFinished }: DrillResultScreen
       footer={<DrillResultActions drillId={drillId} />}
     >
       <AccuracyRing accuracy={run.accuracy} label="Accuracy" />
+      {DECOY_DRILL_IDS.includes(drillId) && (
+        <Text variant="caption" color="textSecondary" align="center">
+          Half for what you caught, half for what you left alone.
+        </Text>
+      )}
       <Columns>
         <MetricCard
           value={meanResponseMs === null ? 'None' : `${meanResponseMs} ms`}

@@ -19,7 +19,7 @@ export function CreateBackupCard(): ReactNode {
     <OperationCard
       icon="archive"
       title="Back up"
-      description={`Save your ${contents} as one file to keep off this phone.`}
+      description={`Save your ${contents} as one file to keep somewhere safe.`}
     >
       {backupExport.hasFailed && (
         <Notice

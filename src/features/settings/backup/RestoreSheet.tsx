@@ -30,7 +30,8 @@ export function RestoreSheet({ backup, onRestored, onClose }: RestoreSheetProps)
   return (
     <Sheet title="Restore this backup?" onClose={closeIfIdle}>
       <Text color="textSecondary">
-        Made {formatDateTime(backup.createdAt)}. Its reminders and appearance replace yours.
+        Made {formatDateTime(backup.createdAt)}. Your reminder and appearance settings will be
+        replaced.
       </Text>
       <RestoreSummary backup={backup} />
       {restore.hasFailed && (

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { getScrolledRowCount, VISIBLE_ROW_COUNT } from '@/domain/tasks/feed';
 import { useTheme } from '@/theme/ThemeContext';
+import { spacing } from '@/theme/tokens';
 
 import { PostRow } from './PostRow';
 import type { Post } from './posts';
@@ -50,6 +51,6 @@ export function PostColumn(props: PostColumnProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', top: 0, left: 0, right: 0 },
+  column: { position: 'absolute', top: 0, left: 0, right: 0, paddingHorizontal: spacing.sm },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.8 },
 });

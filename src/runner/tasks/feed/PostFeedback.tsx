@@ -10,10 +10,9 @@ import { POST_PADDING } from './PostCard';
 
 const BORDER_WIDTH = 2;
 
-/** The tint of an error is strong enough to cover the gradient of a salient post. */
 const APPEARANCES = {
   correct: { color: 'success', tint: 'success', tintOpacity: 0.16, icon: 'checkmark' },
-  incorrect: { color: 'error', tint: 'errorContainer', tintOpacity: 0.72, icon: 'close' },
+  incorrect: { color: 'error', tint: 'errorContainer', tintOpacity: 0.35, icon: 'close' },
 } as const;
 
 interface PostFeedbackProps {

@@ -81,7 +81,7 @@ export function MetronomeTask({ level, isRunning, progress, onFinish }: DrillPro
         toleranceMs={toleranceMs}
         badgeOpacity={badgeOpacity}
       />
-      <TaskHint>Tap with the pulse, even in the dark</TaskHint>
+      <TaskHint>Keep the beat when the pulse fades</TaskHint>
     </TouchSurface>
   );
 }

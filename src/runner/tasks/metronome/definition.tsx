@@ -3,7 +3,7 @@ import { MetronomeTask } from './MetronomeTask';
 import type { TaskDefinition } from '../../task';
 
 export const metronomeDefinition: TaskDefinition = {
-  instruction: 'Tap with the pulse, even in the dark.',
+  instruction: 'Tap with the pulse, even when it fades.',
   description: 'Tap anywhere in time with the pulse. When it goes dark, keep the same pace.',
   Illustration: MetronomeIllustration,
   Drill: MetronomeTask,
