@@ -11,8 +11,8 @@ type Schema<Value> = v.GenericSchema<unknown, Value>;
 export interface RecordStorage {
   /** Resolves to null when `key` is absent or corrupt. */
   readRecord: <Value>(key: string, schema: Schema<Value>) => Promise<Value | null>;
-  /** Resolves to the items of the list at `key` that match `itemSchema`. */
-  readList: <Item>(key: string, itemSchema: Schema<Item>) => Promise<Item[]>;
+  /** Resolves to the items of the list at `key` that pass `isItem`. */
+  readList: <Item>(key: string, isItem: (item: unknown) => item is Item) => Promise<Item[]>;
   writeValue: (key: string, value: unknown) => Promise<void>;
   removeValue: (key: string) => Promise<void>;
   /** Removes `keys` without copying their corrupt values. */
@@ -61,7 +61,10 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
     return null;
   }
 
-  async function readList<Item>(key: string, itemSchema: Schema<Item>): Promise<Item[]> {
+  async function readList<Item>(
+    key: string,
+    isItem: (item: unknown) => item is Item,
+  ): Promise<Item[]> {
     const text = await storage.getItem(key);
     if (text === null) return [];
 
@@ -70,10 +73,7 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
       corruptValues.set(key, { text, readableItems: [] });
       return [];
     }
-    const readableItems = items
-      .map((item) => v.safeParse(itemSchema, item))
-      .filter((result) => result.success)
-      .map((result) => result.output);
+    const readableItems = items.filter(isItem);
     if (readableItems.length < items.length) corruptValues.set(key, { text, readableItems });
     return readableItems;
   }

@@ -22,10 +22,12 @@ import {
   SESSIONS_KEY_PREFIX,
   SETTINGS_KEY,
 } from './storageKeys';
+import { createTypeGuard } from './typeGuard';
 
 const SCHEMA_VERSION = 1;
 const schemaVersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 const trialsSchema = v.array(trialEventSchema);
+const isSession = createTypeGuard(sessionSchema);
 
 export interface StoredData {
   /** Oldest first. */
@@ -81,7 +83,7 @@ export function createRepository(deviceStorage: KeyValueStorage): Repository {
   async function loadSessions(): Promise<Session[]> {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(SESSIONS_KEY_PREFIX));
     await Promise.all(
-      keys.map(async (key) => sessionsByKey.set(key, await records.readList(key, sessionSchema))),
+      keys.map(async (key) => sessionsByKey.set(key, await records.readList(key, isSession))),
     );
     return getStoredSessions();
   }

@@ -24,7 +24,16 @@ export function createIntegerSchema(min: number, max: number): v.GenericSchema<n
 
 export const countSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
 
-export const sessionIdSchema = v.custom<string>(
-  (value) => typeof value === 'string' && SESSION_ID_PATTERN.test(value),
-  'Expected 1 to 64 letters, digits, underscores or hyphens',
+export const ratioSchema = v.custom<number>(
+  (value) => typeof value === 'number' && value >= 0 && value <= 1,
+  'Expected a number from 0 to 1',
 );
+
+export function createPatternSchema(pattern: RegExp): v.GenericSchema<string> {
+  return v.custom<string>(
+    (value) => typeof value === 'string' && pattern.test(value),
+    `Expected a string that matches ${pattern.source}`,
+  );
+}
+
+export const sessionIdSchema = createPatternSchema(SESSION_ID_PATTERN);

@@ -16,7 +16,7 @@ const sessionFields = {
   scaleVersion: v.picklist(['v1', 'v2']),
 };
 
-const sessionVariantSchema = v.variant('kind', [
+export const sessionSchema = v.variant('kind', [
   v.object({ kind: v.literal('drill'), ...sessionFields, result: drillRunSchema }),
   v.object({ kind: v.literal('focus'), ...sessionFields, result: focusResultSchema }),
   v.object({ kind: v.literal('daily'), ...sessionFields, result: dailyResultSchema }),
@@ -30,20 +30,7 @@ const sessionVariantSchema = v.variant('kind', [
   }),
 ]);
 
-const schemasByKind = new Map<unknown, v.GenericSchema<unknown, Session>>(
-  sessionVariantSchema.options.map((schema) => [schema.entries.kind.literal, schema]),
-);
-
-function getKind(input: unknown): unknown {
-  return typeof input === 'object' && input !== null && 'kind' in input ? input.kind : undefined;
-}
-
-/** Looks up the schema by `kind`, because `v.variant` builds an issue for each option it skips. */
-export const sessionSchema = v.lazy(
-  (input) => schemasByKind.get(getKind(input)) ?? sessionVariantSchema,
-);
-
-export type Session = v.InferOutput<typeof sessionVariantSchema>;
+export type Session = v.InferOutput<typeof sessionSchema>;
 export type SessionKind = Session['kind'];
 export type SessionOfKind<Kind extends SessionKind> = Extract<Session, { kind: Kind }>;
 export type AssessmentSession = SessionOfKind<'assessment' | 'weekly'>;

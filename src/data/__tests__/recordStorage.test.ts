@@ -8,7 +8,7 @@ import { createRecordStorage } from '../recordStorage';
 async function readNumbers(text) {
   const storage = createFakeStorage(new Map([['key', text]]));
   const records = createRecordStorage(storage);
-  const items = await records.readList('key', v.number());
+  const items = await records.readList('key', Number.isFinite);
   return { storage, records, items, getValues: () => Object.fromEntries(storage.values) };
 }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { countSchema, createIntegerSchema } from '../fields';
+import { countSchema, createIntegerSchema, createPatternSchema } from '../fields';
 
 export const CELL_COUNT = 10;
 
@@ -9,13 +9,13 @@ export const CELL_SYMBOLS = { hit: '■', miss: '□', falseTap: '✕' } as cons
 export const challengeResultSchema = v.object({
   seed: countSchema,
   /** One of CELL_SYMBOLS for each cell. */
-  grid: v.pipe(v.string(), v.regex(/^[■□✕]{10}$/)),
+  grid: createPatternSchema(/^[■□✕]{10}$/),
   hits: createIntegerSchema(0, CELL_COUNT),
   falseTaps: createIntegerSchema(0, CELL_COUNT),
 });
 
 export const dailyResultSchema = v.object({
-  dateKey: v.pipe(v.string(), v.isoDate()),
+  dateKey: createPatternSchema(v.ISO_DATE_REGEX),
   ...challengeResultSchema.entries,
 });
 

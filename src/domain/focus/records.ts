@@ -7,9 +7,8 @@ export const FOCUS_LENGTHS_MIN = [10, 25, 45, 90] as const;
 export const AMBIENCES = ['none', 'brown', 'rain', 'deepfield'] as const;
 
 const focusPlanSchema = v.object({
-  taskName: v.pipe(
-    v.string(),
-    v.check((taskName) => getTaskNameError(taskName) === null),
+  taskName: v.custom<string>(
+    (value) => typeof value === 'string' && getTaskNameError(value) === null,
   ),
   plannedMin: v.picklist(FOCUS_LENGTHS_MIN),
   ambience: v.picklist(AMBIENCES),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { categorySchema } from '../category';
-import { countSchema, createIntegerSchema } from '../fields';
+import { countSchema, createIntegerSchema, ratioSchema } from '../fields';
 
 export const DRILL_IDS = [
   'signal',
@@ -28,7 +28,7 @@ const levelSchema = createIntegerSchema(MIN_LEVEL, MAX_LEVEL);
 
 export const drillRunSchema = v.object({
   drillId: drillIdSchema,
-  accuracy: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+  accuracy: ratioSchema,
   /** Mean correct reaction time; for Metronome, mean timing error. Null without a response. */
   meanResponseMs: v.nullable(countSchema),
   /** Responses that were made and were incorrect. */
