@@ -25,14 +25,13 @@ function isObject(value: unknown): value is Record<string, unknown> {
 }
 
 function createObjectPredicate({ entries }: ObjectSchema): Predicate {
-  const fields = Object.entries(entries).map(([key, schema]) => ({
-    key,
-    isValid: createPredicate(schema),
-  }));
+  const predicates = Object.fromEntries(
+    Object.entries(entries).map(([key, schema]) => [key, createPredicate(schema)]),
+  );
   return (value) => {
     if (!isObject(value)) return false;
-    for (const { key, isValid } of fields) {
-      if (!isValid(value[key])) return false;
+    for (const key in predicates) {
+      if (!predicates[key]?.(value[key])) return false;
     }
     return true;
   };
