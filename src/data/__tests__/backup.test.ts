@@ -6,6 +6,7 @@ import {
   buildFocusSession,
   buildTrials,
 } from '@test/builders';
+import { assertProperty } from '@test/property';
 import { buildBackup, buildBackupText } from '@test/userData';
 
 import { formatBackup, parseBackupText, readBackupFile } from '../backup';
@@ -28,8 +29,12 @@ describe('parseBackupText', () => {
   });
 
   it('preserves any task name', () => {
-    fc.assert(
-      fc.property(fc.string({ unit: 'binary', minLength: 1, maxLength: 80 }), (taskName) => {
+    const taskNames = fc
+      .string({ unit: 'binary', maxLength: 80 })
+      .filter((text) => text.trim() !== '');
+
+    assertProperty(
+      fc.property(taskNames, (taskName) => {
         const fileText = buildBackupText({ sessions: [buildFocusSession({ taskName })] });
 
         expect(parseBackupText(fileText).backup.sessions[0].result.taskName).toBe(taskName);

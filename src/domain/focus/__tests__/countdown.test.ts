@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { MINUTE_MS } from '@/core/dates';
+import { assertProperty } from '@test/property';
 
 import {
   getRemainingSec,
@@ -60,7 +61,7 @@ it('stays between 0 and the planned length for any sequence of clock values', ()
   const timeMs = fc.integer({ min: getTimeMs(-30), max: getTimeMs(30) });
   const step = fc.tuple(fc.constantFrom(pauseCountdown, resumeCountdown, limitEndTime), timeMs);
 
-  fc.assert(
+  assertProperty(
     fc.property(fc.array(step), timeMs, (steps, nowMs) => {
       const countdown = steps.reduce(
         (current, [update, stepMs]) => update(current, stepMs),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { buildCircuitSession, buildDrillRun, buildDrillSession, NOW } from '@test/builders';
+import { assertProperty } from '@test/property';
 
 import { applyDrillRun, deriveDrillProgress, getDrillRuns, getRunsInPlayOrder } from '../progress';
 
@@ -92,7 +93,7 @@ describe('deriveDrillProgress', () => {
       size: 'medium',
     });
 
-    fc.assert(
+    assertProperty(
       fc.property(accuraciesArbitrary, (accuracies) => {
         let progress = applyRuns([]);
         const runs = accuracies.map((accuracy) => {
