@@ -39,8 +39,8 @@ export function DisclaimerSection(): ReactNode {
         ))}
       </ListCard>
       <Text variant="caption" color="textSecondary" style={styles.attribution}>
-        The repeat-test figures were calculated from part of the Self Regulation Ontology data
-        (Eisenberg et al. 2019, CC BY 4.0). That study didn’t use or evaluate Fovea.
+        The formulas were checked against part of the Self Regulation Ontology data (Eisenberg et
+        al. 2019, CC BY 4.0). That study didn’t use or evaluate Fovea.
       </Text>
     </Section>
   );
