@@ -4,16 +4,16 @@ import * as v from 'valibot';
 // `v.custom` check is several times faster than the equivalent `v.pipe`.
 
 /** ISO 8601 with a UTC offset, in the one form that `Date.parse` reads on every engine. */
-const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?(?:Z|[+-]\d\d:\d\d)$/;
+const TIMESTAMP_PATTERN =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?(?:Z|[+-][01]\d:[0-5]\d)$/;
 
-/** A session id becomes part of a storage key and of a route. */
-const SESSION_ID_PATTERN = /^[\w-]{1,64}$/;
-
-export const timestampSchema = v.custom<string>(
-  (value) =>
-    typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value)),
-  'Expected an ISO 8601 timestamp with a UTC offset',
-);
+/** `expectation` completes the error message "Expected …". */
+export function createPatternSchema(pattern: RegExp, expectation: string): v.GenericSchema<string> {
+  return v.custom<string>(
+    (value) => typeof value === 'string' && pattern.test(value),
+    `Expected ${expectation}`,
+  );
+}
 
 export function createIntegerSchema(min: number, max: number): v.GenericSchema<number> {
   return v.custom<number>(
@@ -29,11 +29,13 @@ export const ratioSchema = v.custom<number>(
   'Expected a number from 0 to 1',
 );
 
-export function createPatternSchema(pattern: RegExp): v.GenericSchema<string> {
-  return v.custom<string>(
-    (value) => typeof value === 'string' && pattern.test(value),
-    `Expected a string that matches ${pattern.source}`,
-  );
-}
+export const timestampSchema = createPatternSchema(
+  TIMESTAMP_PATTERN,
+  'an ISO 8601 timestamp with a UTC offset',
+);
 
-export const sessionIdSchema = createPatternSchema(SESSION_ID_PATTERN);
+/** A session id becomes part of a storage key and of a route. */
+export const sessionIdSchema = createPatternSchema(
+  /^[\w-]{1,64}$/,
+  '1 to 64 letters, digits, underscores or hyphens',
+);
