@@ -10,7 +10,6 @@ import { describeCircuitTarget } from '@/components/practice/circuitText';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TabHeader } from '@/components/TabHeader';
-import { isDrillLocked } from '@/domain/practice/catalog';
 import { deriveDrillProgress } from '@/domain/practice/progress';
 import { CIRCUIT_LENGTHS, DRILL_IDS } from '@/domain/practice/records';
 import { useCircuitSuggestion } from '@/hooks/useCircuitSuggestion';
@@ -18,7 +17,7 @@ import { useDrillRuns } from '@/hooks/useDrillRuns';
 import { useProAccess } from '@/hooks/useProAccess';
 
 import { CircuitCard } from './CircuitCard';
-import { DrillRow } from './DrillRow';
+import { DrillSection } from './DrillSection';
 
 export function PracticeScreen(): ReactNode {
   const hasPro = useProAccess();
@@ -42,28 +41,8 @@ export function PracticeScreen(): ReactNode {
           ))}
         </Columns>
       </Section>
-      <Section title="Free drills">
-        <ListCard>
-          {freeDrills.map((progress) => (
-            <DrillRow
-              key={progress.drillId}
-              progress={progress}
-              isLocked={isDrillLocked(progress.drillId, hasPro)}
-            />
-          ))}
-        </ListCard>
-      </Section>
-      <Section title="Pro drills">
-        <ListCard>
-          {proDrills.map((progress) => (
-            <DrillRow
-              key={progress.drillId}
-              progress={progress}
-              isLocked={isDrillLocked(progress.drillId, hasPro)}
-            />
-          ))}
-        </ListCard>
-      </Section>
+      <DrillSection title="Free drills" drills={freeDrills} hasPro={hasPro} />
+      <DrillSection title="Pro drills" drills={proDrills} hasPro={hasPro} />
       <Section title="Challenge">
         <ListCard>
           <ListRow
