@@ -11,6 +11,7 @@ import {
   buildSignalWatchTrials,
   buildTrackingTrials,
 } from '@test/builders';
+import { assertProperty } from '@test/property';
 import { assessmentTrialsArbitrary } from '@test/trialArbitraries';
 
 import { explainIndex, explainScore } from '../explainScore';
@@ -27,7 +28,7 @@ function evaluateText(text) {
 }
 
 function assertForAnyTrials(assertion) {
-  fc.assert(fc.property(assessmentTrialsArbitrary, assertion), { seed: 1, numRuns: 200 });
+  assertProperty(fc.property(assessmentTrialsArbitrary, assertion), 200);
 }
 
 describe.each(CATEGORIES)('the steps of %s, for any trials,', (category) => {

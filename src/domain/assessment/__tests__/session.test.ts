@@ -8,6 +8,7 @@ import {
   buildInvalidAssessmentSession,
   NOW,
 } from '@test/builders';
+import { assertProperty } from '@test/property';
 import { anyTrialsArbitrary } from '@test/trialArbitraries';
 
 import { createAssessmentSession } from '../session';
@@ -108,10 +109,9 @@ describe('an invalid assessment', () => {
 });
 
 it('matches the session schema for any trial list', () => {
-  fc.assert(
+  assertProperty(
     fc.property(anyTrialsArbitrary, (trials) => {
       expect(v.is(sessionSchema, createSession(buildHistory([60]), { trials }))).toBe(true);
     }),
-    { seed: 1 },
   );
 });
